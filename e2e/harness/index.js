@@ -1,0 +1,2 @@
+export { expectAccessible, screenshot, seeText, shown } from './checks.js';
+export { startProduct } from './product.js';

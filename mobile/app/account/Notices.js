@@ -1,0 +1,5 @@
+import { Screen } from '../../components';
+
+export default function Notices() {
+    return <Screen title="Notices" />;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '../../components';
+
+export default function Thread() {
+    return <Screen title="Thread" />;
+}

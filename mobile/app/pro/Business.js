@@ -1,0 +1,5 @@
+import { Screen } from '../../components';
+
+export default function Business() {
+    return <Screen title="Business" />;
+}

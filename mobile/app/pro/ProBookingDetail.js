@@ -1,0 +1,5 @@
+import { Screen } from '../../components';
+
+export default function ProBookingDetail() {
+    return <Screen title="ProBookingDetail" />;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '../../components';
+
+export default function ProBookings() {
+    return <Screen title="ProBookings" />;
+}

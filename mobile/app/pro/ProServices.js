@@ -1,0 +1,5 @@
+import { Screen } from '../../components';
+
+export default function ProServices() {
+    return <Screen title="ProServices" />;
+}

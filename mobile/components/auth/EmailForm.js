@@ -1,0 +1,68 @@
+import { codeRequest } from '@packstring/rules/schemas/accounts';
+import { useTranslation } from 'react-i18next';
+
+import { useRequestCode, useSampleAccounts } from '../../api/account';
+import { useSession } from '../../stores/session';
+import { Button, Chip, NoticeBox, Row, Stack, Text } from '..';
+import { TextField, useSchemaForm } from '../form';
+import { isAboutTheField, SignInFailure } from './SignInFailure';
+
+export function EmailForm({ email, onSent }) {
+    const { t } = useTranslation('account');
+    const expired = useSession((session) => session.expired);
+    const samples = useSampleAccounts().data ?? [];
+    const request = useRequestCode();
+    const { control, handleSubmit, setError, setValue } = useSchemaForm(codeRequest, { email });
+
+    const send = handleSubmit((values) =>
+        request.mutate(values, {
+            onSuccess: () => onSent(values.email),
+            onError: (error) => isAboutTheField(error) && setError('email', { message: error.message }),
+        }),
+    );
+
+    return (
+        <>
+            <Stack gap="xs">
+                <Text variant="title" heading>
+                    {t('signIn.title')}
+                </Text>
+                <Text variant="small" color="secondary">
+                    {t('signIn.intro')}
+                </Text>
+            </Stack>
+            {expired && <NoticeBox tone="waiting" message={t('signIn.expired')} />}
+            <TextField
+                control={control}
+                name="email"
+                label={t('signIn.email')}
+                placeholder={t('signIn.emailExample')}
+                icon="mail-outline"
+                inputMode="email"
+                autoComplete="email"
+                autoCapitalize="none"
+                autoCorrect={false}
+                enterKeyHint="send"
+                onSubmitEditing={send}
+            />
+            <SignInFailure error={request.error} onRetry={send} />
+            <Button label={t('signIn.send')} loading={request.isPending} onPress={send} />
+            {samples.length > 0 && (
+                <Stack gap="xs">
+                    <Text variant="label" color="muted">
+                        {t('signIn.samples')}
+                    </Text>
+                    <Row wrap style={{ rowGap: 0 }}>
+                        {samples.map((sample) => (
+                            <Chip
+                                key={sample.email}
+                                label={sample.label}
+                                onPress={() => setValue('email', sample.email, { shouldValidate: true })}
+                            />
+                        ))}
+                    </Row>
+                </Stack>
+            )}
+        </>
+    );
+}

@@ -1,0 +1,5 @@
+export { ChoiceField, SwitchField } from './ChoiceField';
+export { DateField, TimeField } from './DateField';
+export { Field, FormError } from './Field';
+export { MoneyField, NumberField, TextField } from './TextField';
+export { showServerErrors, useSchemaForm } from './useSchemaForm';
