@@ -47,7 +47,12 @@ export default [
             'no-unused-vars': ['error', { ignoreRestSiblings: true }],
         },
     },
-    { ignores: ['mobile/**'], languageOptions: { ecmaVersion: 'latest', globals: globals.node } },
+    {
+        ignores: ['mobile/**'],
+        languageOptions: { ecmaVersion: 'latest', globals: globals.node },
+        // These guard Metro's inlining of settings, which only the app has.
+        rules: { 'expo/no-env-var-destructuring': 'off', 'expo/no-dynamic-env-var': 'off' },
+    },
     { files: ['mobile/*.js', 'mobile/scripts/**', 'mobile/testing/**'], languageOptions: { globals: globals.node } },
     { files: ['mobile/**/*.test.js', 'mobile/testing/**'], languageOptions: { globals: globals.jest } },
     { files: ['**/*.test.js'], rules: { 'import/no-restricted-paths': 'off' } },

@@ -1,0 +1,5 @@
+/** Selling stops when the block starts, or when it ends for services whose customers call during the block. */
+export const isPastCutOff = (service, slot, now) => now >= new Date(slot[service.bookableUntil]);
+
+/** `slot` comes from the calendar, with `available` and `remaining`. */
+export const hasRoomFor = (slot, places) => slot.available && slot.remaining >= places;

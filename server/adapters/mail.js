@@ -1,0 +1,15 @@
+/** Null when no mail server is set. */
+export async function createMail({ SMTP_URL, MAIL_FROM }) {
+    if (!SMTP_URL) return null;
+    const { createTransport } = await import('nodemailer');
+    const transport = createTransport({
+        url: SMTP_URL,
+        connectionTimeout: 10_000,
+        greetingTimeout: 10_000,
+        socketTimeout: 20_000,
+    });
+    return {
+        send: ({ to, subject, text }) =>
+            transport.sendMail({ from: MAIL_FROM, to: { name: '', address: to }, subject, text }),
+    };
+}

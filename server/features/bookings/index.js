@@ -1,0 +1,5 @@
+export function routes() {}
+
+export async function completeFinishedBookings() {}
+
+export async function recheckBookingCharges() {}

@@ -1,0 +1,3 @@
+export { expireDeadHolds, lockCalendar, refusalOfPlaces, releaseDeadHolds } from './locking.js';
+
+export function routes() {}

@@ -1,0 +1,5 @@
+export function routes() {}
+
+export async function recheckPlanCharges() {}
+
+export async function renewDuePlans() {}

@@ -1,0 +1,5 @@
+export { notify } from './notify.js';
+
+export function routes() {}
+
+export async function deliverNotices() {}

@@ -1,0 +1,3 @@
+export function routes() {}
+
+export async function removeUnusedPhotos() {}

@@ -1,0 +1,3 @@
+export { ownProvider } from './lookup.js';
+
+export function routes() {}
