@@ -28,6 +28,9 @@ CREATE TABLE providers (
     service_radius_miles int NOT NULL CHECK (service_radius_miles BETWEEN 0 AND 1000),
     time_zone text NOT NULL,
     website_url text CHECK (website_url LIKE 'https://%'),
+    licence_number text,
+    -- Gold's custom profile. It is kept on other plans, and shown only on Gold.
+    showcase jsonb NOT NULL DEFAULT '{}',
     plan text NOT NULL DEFAULT 'none' CHECK (plan IN ('none', 'bronze', 'silver', 'gold')),
     subscription_status text NOT NULL DEFAULT 'canceled'
         CHECK (subscription_status IN ('active', 'past_due', 'canceled')),

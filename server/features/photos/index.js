@@ -1,3 +1,3 @@
-export function routes() {}
+export { assertOwnPhotos, deletePhotosOf, removeUnusedPhotos, setProfilePhotos, shareWith } from './access.js';
 
-export async function removeUnusedPhotos() {}
+export function routes() {}

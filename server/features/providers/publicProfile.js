@@ -1,0 +1,10 @@
+import { listedProvider } from './lookup.js';
+import { publicProfileView } from './views.js';
+
+export async function readPublicProfile(ctx, user, providerId) {
+    const provider = await listedProvider(ctx, providerId, user);
+    const services = await ctx.db.rows('SELECT * FROM services WHERE provider_id = $1 AND active ORDER BY seq', [
+        providerId,
+    ]);
+    return publicProfileView(provider, services, ctx.clock.now());
+}
