@@ -1,0 +1,49 @@
+// These run inside the caller's transaction, after lockCalendar.
+
+function announce(ctx, tx, providerId) {
+    tx.afterCommit(() => ctx.live.changed('calendar', { providerId }));
+}
+
+/** Stops selling those slots, and counts the ones that were still open. */
+export async function closeSlots(ctx, tx, providerId, slotIds) {
+    const closed = await tx.rows(
+        'UPDATE slots SET closed = true WHERE provider_id = $1 AND id = ANY ($2) AND NOT closed RETURNING id',
+        [providerId, slotIds],
+    );
+    announce(ctx, tx, providerId);
+    return closed.length;
+}
+
+/** Stops selling every slot that overlaps `start` to `end`, of one service or of all, and counts them. */
+export async function closeSlotsBetween(ctx, tx, providerId, { start, end, serviceId }) {
+    const closed = await tx.rows(
+        `UPDATE slots SET closed = true
+         WHERE provider_id = $1 AND ends_at > $2 AND starts_at < $3 AND ($4::uuid IS NULL OR service_id = $4)
+            AND NOT closed
+         RETURNING id`,
+        [providerId, start, end, serviceId],
+    );
+    announce(ctx, tx, providerId);
+    return closed.length;
+}
+
+const STILL_TO_COME = `provider_id = $1 AND ends_at > $2
+    AND service_id IN (SELECT id FROM services WHERE provider_id = $1 AND archived_at IS NULL)`;
+
+/** Closes every future slot, part-sold ones too, marks them for "Review and reopen", and counts them. */
+export async function closeSlotsForGold(ctx, tx, providerId) {
+    const closed = await tx.rows(
+        `UPDATE slots SET closed = true, closed_by_gold = true WHERE ${STILL_TO_COME} AND NOT closed RETURNING id`,
+        [providerId, ctx.clock.now()],
+    );
+    announce(ctx, tx, providerId);
+    return closed.length;
+}
+
+/** `open` is what a move to Gold would close, and `closedByGold` awaits review. Needs no lock. */
+export const countFutureSlots = (db, providerId, now) =>
+    db.row(
+        `SELECT count(*) FILTER (WHERE NOT closed) AS open, count(*) FILTER (WHERE closed_by_gold) AS closed_by_gold
+         FROM slots WHERE ${STILL_TO_COME}`,
+        [providerId, now],
+    );
