@@ -1,5 +1,4 @@
-export function routes() {}
-
-export async function recheckPlanCharges() {}
-
-export async function renewDuePlans() {}
+export { recheckPlanCharges, renewDuePlans } from './renew.js';
+export { cancelPlan, changePlan, endPlanNow, subscribe } from './request.js';
+export { routes } from './routes.js';
+export { listPlans } from './store.js';

@@ -1,0 +1,73 @@
+import { asOf, ended, isSending } from '@packstring/rules/membership';
+import { formatCents } from '@packstring/rules/money';
+import { decideCancel, decideChange, decideSubscribe } from '@packstring/rules/planChanges';
+import { conflict, forbidden } from '@packstring/rules/refusal';
+
+import { ownProvider } from '../providers/index.js';
+import { beginAttempt, collect, readCharge, reconcile } from './attempts.js';
+import { isDue, renew } from './renew.js';
+import { saveMembership } from './save.js';
+import { listPlans, lockAccounts, readAccounts } from './store.js';
+
+export async function ownProviderId(db, user) {
+    if (!user.roles.includes('pro')) throw forbidden('pro_only', 'This needs a professional account.');
+    return (await ownProvider(db, user)).id;
+}
+
+/** Does what the sweeps have yet to do, so that a request never depends on whether they have run. */
+async function catchUp(ctx, providerId) {
+    const read = async () => (await readAccounts(ctx.db, [providerId]))[0].membership;
+    let membership = await read();
+    if (membership.awaited) {
+        await reconcile(ctx, [await readCharge(ctx.db, membership.awaited.chargeId)]);
+        membership = await read();
+    }
+    while (isDue(membership, ctx.clock.now())) {
+        await renew(ctx, ctx.clock.now(), [providerId]);
+        membership = await read();
+    }
+}
+
+function checkDecision({ provider, membership }, { charge }, { plan, expectedChargeCents }, now) {
+    if (plan === 'gold' && !provider.websiteUrl) {
+        const message = 'Gold needs the address of your booking website. Add it first.';
+        throw conflict('website_required', message, { fields: { websiteUrl: message } });
+    }
+    if (!charge) return;
+    if (!charge.chargeId && membership.awaited && isSending(membership, now)) {
+        throw conflict('payment_under_way', 'Another plan payment is under way. Try again in a moment.');
+    }
+    if (charge.amountCents > (expectedChargeCents ?? Infinity)) {
+        const chargeCents = charge.amountCents;
+        throw conflict('price_changed', `The charge is now ${formatCents(chargeCents)}.`, { chargeCents });
+    }
+}
+
+const planRequest =
+    (decide) =>
+    async (ctx, user, input = {}) => {
+        const providerId = await ownProviderId(ctx.db, user);
+        await catchUp(ctx, providerId);
+        const charge = await ctx.db.transaction(async (tx) => {
+            const [account] = await lockAccounts(tx, [providerId]);
+            const now = ctx.clock.now();
+            const decision = decide(asOf(account.membership, now), input, { plans: await listPlans(tx), now });
+            checkDecision(account, decision, input, now);
+            if (decision.charge) return beginAttempt(ctx, tx, account, decision);
+            await saveMembership(ctx, tx, account, decision.membership);
+            return null;
+        });
+        if (!charge) return { outcome: 'success' };
+        const [{ outcome, reason }] = await collect(ctx, [charge]);
+        return { outcome, reason };
+    };
+
+export const subscribe = planRequest(decideSubscribe);
+export const changePlan = planRequest(decideChange);
+export const cancelPlan = planRequest(decideCancel);
+
+/** Ends a plan at once, inside the caller's transaction. A charge still under way is refunded if it succeeds. */
+export async function endPlanNow(ctx, tx, providerId) {
+    const [account] = await lockAccounts(tx, [providerId]);
+    await saveMembership(ctx, tx, account, ended(account.membership));
+}
