@@ -1,3 +1,3 @@
 export { assertOwnPhotos, deletePhotosOf, removeUnusedPhotos, setProfilePhotos, shareWith } from './access.js';
-
-export function routes() {}
+export { routes } from './routes.js';
+export { savePhoto } from './save.js';
