@@ -43,7 +43,8 @@ CREATE INDEX ON bookings (provider_id, ends_at, starts_at);
 CREATE INDEX unpaid_bookings ON bookings (hunter_id, created_at) WHERE paid_at IS NULL;
 CREATE INDEX held_bookings ON bookings (provider_id, hold_expires_at) WHERE status = 'held';
 CREATE INDEX confirmed_bookings ON bookings (ends_at) WHERE status = 'confirmed';
-CREATE INDEX unopened_bookings ON bookings (provider_id, seq) WHERE status = 'confirmed' AND opened_at IS NULL;
+CREATE INDEX upcoming_bookings ON bookings (provider_id, starts_at, seq) WHERE status = 'confirmed';
+CREATE INDEX incoming_bookings ON bookings (provider_id, seq) WHERE status IN ('held', 'confirmed') AND opened_at IS NULL;
 
 -- A refund is a negative line that also reverses the fee.
 CREATE TABLE ledger (
@@ -67,7 +68,8 @@ END $$;
 CREATE TRIGGER append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON ledger EXECUTE FUNCTION refuse_ledger_change();
 
 CREATE VIEW booking_details AS
-SELECT bookings.*, providers.user_id AS provider_user_id, providers.business_name, providers.time_zone,
+SELECT bookings.*, bookings.starts_at AS start, bookings.ends_at AS "end",
+    providers.user_id AS provider_user_id, providers.business_name, providers.time_zone,
     providers.photos[1] AS photo_url, services.category, services.meeting_instructions,
     users.display_name AS hunter_name, charges.id AS charge_id, charges.state AS charge_state,
     CASE WHEN refunds.sent_at IS NOT NULL THEN 'sent' WHEN refunds.retry_at IS NOT NULL THEN 'owed' END AS refund_state

@@ -1,0 +1,27 @@
+import { z } from 'zod';
+
+import { LIMITS } from '../limits.js';
+import { expectedCents, id, text, wholeNumber } from './fields.js';
+
+export const slotIds = z
+    .array(id, 'Choose a slot.')
+    .min(1, 'Choose a slot.')
+    .max(LIMITS.slotsPerBooking, `A booking takes at most ${LIMITS.slotsPerBooking} slots.`)
+    .refine((ids) => new Set(ids).size === ids.length, 'A slot is listed twice.');
+
+export const note = text(LIMITS.noteLength).nullish();
+
+export const order = z.object({
+    serviceId: id,
+    slotIds,
+    quantity: wholeNumber(1, LIMITS.capacity),
+    notes: note,
+    expectedSubtotalCents: expectedCents.optional(),
+});
+
+export const cancellation = z.object({
+    expectedRefundCents: expectedCents.optional(),
+    reason: note,
+    closeSlots: z.boolean().optional(),
+    holdOnly: z.boolean().optional().describe('Give up a hold, but never cancel a booking that was paid meanwhile.'),
+});

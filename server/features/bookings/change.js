@@ -1,0 +1,70 @@
+import { stepFor } from '@packstring/rules/bookingStates';
+import { toLocalMonth } from '@packstring/rules/localTime';
+import { formatCents } from '@packstring/rules/money';
+import { conflict, Refusal } from '@packstring/rules/refusal';
+
+import { closeSlots, lockCalendar } from '../calendar/index.js';
+import { oweRefund, sendRefund } from '../payments/index.js';
+import { announceBooking, findBooking, lockBooking, notifyOfBooking, readBooking } from './queries.js';
+
+async function refund(ctx, tx, booking, now) {
+    await tx.rows(
+        `INSERT INTO ledger (booking_id, kind, provider_id, month, amount_cents, fee_cents, created_at)
+         SELECT id, 'refund', provider_id, $2, -subtotal_cents, -platform_fee_cents, $3 FROM bookings WHERE id = $1`,
+        [booking.id, toLocalMonth(now, booking.timeZone), now],
+    );
+    await oweRefund(tx, booking.chargeId, now);
+    tx.afterCommit(() => sendRefund(ctx, booking.chargeId));
+}
+
+async function writeStep(ctx, tx, booking, step, { side, reason, now }) {
+    if (step.status === 'failed') {
+        return tx.rows('SELECT fail_hold($1, $2, $3, $4)', [booking.id, step.failure, side, now]);
+    }
+    await tx.rows(
+        `UPDATE bookings SET status = $2, history = history || history_entry($2, $3, $4),
+            cancel_reason = coalesce($5, cancel_reason),
+            completed_at = CASE WHEN $2 = 'completed' THEN $4 ELSE completed_at END
+         WHERE id = $1`,
+        [booking.id, step.status, side, now, reason || null],
+    );
+    if (step.status === 'completed') return;
+    if (step.releasesPlaces) await tx.rows('SELECT release_places($1)', [booking.id]);
+    if (step.refunds) await refund(ctx, tx, booking, now);
+    for (const told of ['hunter', 'provider']) await notifyOfBooking(ctx, tx, booking, told, `booking_${step.status}`);
+}
+
+/**
+ * Cancels, completes or refunds one booking for `side`, inside a transaction that has called `lockCalendar`.
+ * Gives the step taken, or null when it was already done. Any refund is sent after the commit.
+ */
+export async function takeStep(ctx, tx, bookingId, { action, side, reason, expectedRefundCents, holdOnly }) {
+    const booking = await lockBooking(tx, bookingId);
+    const now = ctx.clock.now();
+    if (holdOnly && booking.paidAt) throw conflict('already_paid', 'The payment went through, so this is now booked.');
+    // A hold may die between the calendar's lock and now, and is then left to the next holder of that lock.
+    const step = stepFor(action, booking, side, now);
+    if (step instanceof Refusal) throw step;
+    if (!step) return null;
+
+    const refundCents = step.refunds ? booking.subtotalCents : 0;
+    if ((expectedRefundCents ?? refundCents) !== refundCents) {
+        const message = `The refund is now ${formatCents(refundCents)}. Nothing was cancelled.`;
+        throw conflict('refund_changed', message, { refundCents });
+    }
+    tx.afterCommit(() => announceBooking(ctx, booking));
+    await writeStep(ctx, tx, booking, step, { side, reason, now });
+    return step;
+}
+
+/** `request.action` is `cancel`, `complete` or `refund`. Gives the booking afterwards, and the caller's side. */
+export async function changeBooking(ctx, user, bookingId, request) {
+    const { booking, side } = await findBooking(ctx.db, user, bookingId);
+    await ctx.db.transaction(async (tx) => {
+        await lockCalendar(ctx, tx, booking.providerId);
+        const step = await takeStep(ctx, tx, bookingId, { ...request, side });
+        if (step && request.closeSlots && side === 'provider')
+            await closeSlots(ctx, tx, booking.providerId, booking.slotIds);
+    });
+    return { booking: await readBooking(ctx.db, bookingId), side };
+}
