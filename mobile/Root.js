@@ -1,32 +1,20 @@
-import './locales';
-
-import { SpaceMono_700Bold } from '@expo-google-fonts/space-mono/700Bold';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect } from 'react';
 import { View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { watchConnectivity } from './api/connectivity';
 import { queryClient } from './api/queryClient';
 import { Gate } from './app/navigation/Gate';
 import { Overlays } from './components';
+import { CrashBoundary } from './components/CrashBoundary';
 import { KeyboardProvider } from './components/keyboard';
 import { paperTheme } from './constants/libraryThemes';
-import { fonts } from './constants/theme';
-import { restoreSession, useSession } from './stores/session';
+import { useStartUp } from './hooks/useStartUp';
 import { styles } from './styles/Root.styles';
 
 export function Root() {
-    useFonts({ [fonts.mono]: SpaceMono_700Bold });
-    const restored = useSession((session) => session.restored);
-    useEffect(() => {
-        restoreSession();
-        return watchConnectivity();
-    }, []);
-
+    const ready = useStartUp();
     return (
         <SafeAreaProvider style={styles.window}>
             <QueryClientProvider client={queryClient}>
@@ -34,7 +22,7 @@ export function Root() {
                     <KeyboardProvider>
                         <StatusBar style="light" />
                         <View style={styles.column}>
-                            {restored && <Gate />}
+                            <CrashBoundary>{ready && <Gate />}</CrashBoundary>
                             <Overlays />
                         </View>
                     </KeyboardProvider>

@@ -1,15 +1,67 @@
+const firebase = require('./firebase.config');
+const { version } = require('./package.json');
+
 const APP_ID = process.env.APP_ID ?? 'com.packstring.app';
+const NAVY = '#0C1424';
+
+// Left to their defaults, these libraries also ask for the camera, the microphone, always-on location and Face ID.
+const permissionPlugins = [
+    [
+        'expo-image-picker',
+        {
+            photosPermission: 'Packstring uses the photos that you choose for your messages and your business profile.',
+            cameraPermission: false,
+            microphonePermission: false,
+        },
+    ],
+    [
+        'expo-location',
+        {
+            locationWhenInUsePermission: 'Packstring uses your location to find providers near you.',
+            locationAlwaysAndWhenInUsePermission: false,
+            locationAlwaysPermission: false,
+            motionUsagePermission: false,
+        },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+];
+
+const firebasePlugins = ['@react-native-firebase/app', '@react-native-firebase/crashlytics'];
 
 module.exports = {
     name: 'Packstring',
     slug: 'packstring',
     scheme: 'packstring',
-    version: require('./package.json').version,
+    version,
     orientation: 'portrait',
     userInterfaceStyle: 'light',
-    ios: { bundleIdentifier: APP_ID },
-    android: { package: APP_ID, config: { googleMaps: { apiKey: process.env.ANDROID_MAPS_KEY } } },
-    web: { output: 'single' },
-    extra: { apiUrl: process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:3000' },
+    icon: './assets/icon.png',
+    ios: { bundleIdentifier: APP_ID, googleServicesFile: firebase.files.ios },
+    android: {
+        package: APP_ID,
+        googleServicesFile: firebase.files.android,
+        adaptiveIcon: {
+            foregroundImage: './assets/adaptive-foreground.png',
+            backgroundImage: './assets/adaptive-background.png',
+            monochromeImage: './assets/adaptive-foreground.png',
+        },
+        // Photos come through the system's picker, which needs no permission.
+        blockedPermissions: [
+            'READ_EXTERNAL_STORAGE',
+            'WRITE_EXTERNAL_STORAGE',
+            'SYSTEM_ALERT_WINDOW',
+            'USE_BIOMETRIC',
+            'USE_FINGERPRINT',
+        ].map((name) => `android.permission.${name}`),
+    },
+    web: { output: 'single', favicon: './assets/favicon.png', themeColor: NAVY },
+    plugins: [
+        ...permissionPlugins,
+        ['expo-notifications', { icon: './assets/notification.png' }],
+        ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 160, backgroundColor: NAVY }],
+        ['react-native-maps', { androidGoogleMapsApiKey: process.env.ANDROID_MAPS_KEY }],
+        ...(firebase.enabled ? firebasePlugins : []),
+    ],
+    extra: { apiUrl: process.env.EXPO_PUBLIC_API_URL },
     experiments: { reactCompiler: true },
 };

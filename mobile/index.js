@@ -1,5 +1,7 @@
 import { registerRootComponent } from 'expo';
 
+import './locales';
+import './web/sharedChunk';
 import { Root } from './Root';
 
 registerRootComponent(Root);

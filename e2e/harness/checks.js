@@ -11,7 +11,7 @@ export const seeText = (page, text, options) => shown(page.getByText(text, optio
 /** Saves `e2e/screenshots/NAME.png` once fonts and pictures have loaded. */
 export async function screenshot(page, name) {
     await page.waitForFunction(
-        'document.fonts.status === "loaded" && [...document.images].every((image) => image.complete)',
+        () => document.fonts.status === 'loaded' && [...document.images].every((image) => image.complete),
     );
     await page.screenshot({ path: fileURLToPath(new URL(`../screenshots/${name}.png`, import.meta.url)) });
 }

@@ -2,13 +2,28 @@ import assert from 'node:assert/strict';
 import { after, before } from 'node:test';
 import { fileURLToPath } from 'node:url';
 
-import { apiClient, signIn, storedSession } from './api.js';
+import { arrangeAt, standinControls } from '../../server/testing/arrange.js';
+import { createClient } from '../../server/testing/client.js';
 import { launchBrowser } from './browser.js';
 import { startStandin } from './standin.js';
 
 const CLI = fileURLToPath(new URL('../../server/cli.js', import.meta.url));
 const PHONE = { width: 390, height: 844 };
 const PATIENCE = 45_000;
+
+/** An API client for that address, with its `token` and `user`. A new account is made a hunter unless `account` differs. */
+async function signIn(url, email, account) {
+    const arrange = arrangeAt(url);
+    const client = await arrange.signIn(email);
+    return client.user.roles.length > 0 ? client : arrange.hunter({ email, ...account });
+}
+
+/** What the app keeps in its secure store for a signed-in client. */
+async function storedSession(url, { token, user }) {
+    const { headers } = await fetch(`${url}/health`);
+    const clockOffset = Number(headers.get('x-server-time')) - Date.now();
+    return { name: 'packstring.session', value: JSON.stringify({ token, user, clockOffset }) };
+}
 
 /** Collects what must never happen in a page: an uncaught error, or a request to any host but ours. */
 async function watchForFaults(context, url) {
@@ -43,7 +58,17 @@ export function startProduct({ empty } = {}) {
 
         /** A signed-out API client, as for the `/standin` controls. */
         get api() {
-            return apiClient(server.url);
+            return createClient(server.url);
+        },
+
+        /** Makes hunters and listed professionals. */
+        get arrange() {
+            return arrangeAt(server.url);
+        },
+
+        /** The stand-in's clock and gateway. */
+        get controls() {
+            return standinControls(server.url);
         },
 
         async signIn(email, account) {
@@ -52,7 +77,7 @@ export function startProduct({ empty } = {}) {
         },
 
         /**
-         * Opens a page for the test `t`, which closes it. `as` is an e-mail address or what `signIn` gave; without it
+         * Opens a page for the test `t`, which closes it. `as` is an e-mail address or a signed-in client; without it
          * the page is signed out. Other options go to Playwright's `newContext`.
          */
         async open(t, { as, path = '/', timeZone = 'America/Denver', viewport = PHONE, ...options } = {}) {

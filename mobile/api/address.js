@@ -1,4 +1,6 @@
 import Constants from 'expo-constants';
 
-/** The server's origin, with no slash at the end. */
-export const API_URL = Constants.expoConfig.extra.apiUrl.replace(/\/+$/, '');
+const { extra, hostUri } = Constants.expoConfig;
+
+/** The server's origin. In development it defaults to the computer that Metro runs on. */
+export const API_URL = (extra?.apiUrl ?? `http://${hostUri?.split(':')[0] ?? 'localhost'}:3000`).replace(/\/+$/, '');

@@ -1,4 +1,5 @@
 import { SECOND } from '@packstring/rules/durations';
+import NetInfo from '@react-native-community/netinfo';
 import { onlineManager } from '@tanstack/react-query';
 import { io } from 'socket.io-client';
 
@@ -33,12 +34,15 @@ export function connectSocket() {
         connect: () => queryClient.invalidateQueries(),
         changed: (topic) => invalidate(topic),
         connect_error: retryIfRefused,
-        disconnect: retryIfRefused,
+        disconnect: () => {
+            NetInfo.refresh();
+            retryIfRefused();
+        },
     });
     listeners.forEach(([event, listener]) => socket.on(event, listener));
     // Skips what is left of the backoff when the signal returns.
     const stopWatchingSignal = onlineManager.subscribe((online) => {
-        if (online && !socket.connected) socket.disconnect().connect();
+        if (online && socket.active && !socket.connected) socket.disconnect().connect();
     });
     socket.connect();
 

@@ -1,5 +1,6 @@
 import { DefaultTheme } from '@react-navigation/native';
-import { MD3LightTheme } from 'react-native-paper';
+// Paper's Babel plugin has no entry for its themes, and would bundle the whole library for this one.
+import { MD3LightTheme } from 'react-native-paper/lib/module/styles/themes/v3/LightTheme';
 
 import { colors } from './theme';
 

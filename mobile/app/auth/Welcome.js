@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { signOut, useChangeAccount } from '../../api/account';
 import { Button, Screen, Text } from '../../components';
-import { RoleCard } from '../../components/auth';
-import { FormError, TextField, useSchemaForm } from '../../components/form';
+import { NameField, RoleCard } from '../../components/auth';
+import { FormError, useSchemaForm } from '../../components/form';
 import { useSession, useUser } from '../../stores/session';
 
 const CHOICES = {
@@ -27,15 +27,7 @@ export default function Welcome() {
 
     return (
         <Screen title={t('welcome.title')} subtitle={user.email}>
-            <TextField
-                control={control}
-                name="displayName"
-                label={t('welcome.name')}
-                hint={t('welcome.nameHint')}
-                icon="person-outline"
-                autoComplete="name"
-                autoCapitalize="words"
-            />
+            <NameField control={control} />
             <FormError control={control} />
             <Text variant="title" heading>
                 {t('welcome.question')}

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { guardScreen } from '../../components/CrashBoundary';
 import { useInboxBadge } from '../../hooks/useInboxBadge';
 import { usePush } from '../../hooks/usePush';
 import { useIsPro } from '../../stores/session';
@@ -14,7 +15,11 @@ export function Tabs() {
     const unread = useInboxBadge();
     usePush();
     return (
-        <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+        <Tab.Navigator
+            tabBar={(props) => <TabBar {...props} />}
+            screenOptions={{ headerShown: false }}
+            screenLayout={guardScreen}
+        >
             {Object.entries(TABS)
                 .filter(([, { proOnly }]) => isPro || !proOnly)
                 .map(([name, { component }]) => (

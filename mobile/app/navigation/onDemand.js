@@ -1,3 +1,4 @@
+import { t } from 'i18next';
 import { useEffect, useState } from 'react';
 
 import { QueryPlaceholder, Screen } from '../../components';
@@ -19,13 +20,13 @@ export function onDemand(load) {
             if (screen) return;
             OnDemand.preload().then(
                 (module) => setResult({ screen: module }),
-                (failure) => setResult({ error: failure }),
+                () => setResult({ error: { message: t('errors.unreachable') } }),
             );
         }, [screen, online, attempt]);
 
         if (screen) return <screen.default {...props} />;
         return (
-            <Screen title="">
+            <Screen title={t('appName')}>
                 <QueryPlaceholder query={{ isError: Boolean(error), error, refetch: () => setAttempt(attempt + 1) }} />
             </Screen>
         );

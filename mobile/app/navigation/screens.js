@@ -34,3 +34,13 @@ export const STACK = {
     ProSales: { path: 'pro/sales', component: onDemand(() => import('../pro/ProSales')) },
     PlanAndBilling: { path: 'pro/plan', component: onDemand(() => import('../pro/PlanAndBilling')) },
 };
+
+/** The hunter's path is fetched ahead of need, so that it still opens if the signal goes. */
+export const FETCHED_AHEAD = [
+    STACK.ProviderProfile,
+    STACK.Booking,
+    TABS.MyBookings,
+    STACK.BookingDetail,
+    TABS.Inbox,
+    STACK.Thread,
+];

@@ -1,16 +1,17 @@
 import { codeRequest } from '@packstring/rules/schemas/accounts';
 import { useTranslation } from 'react-i18next';
 
-import { useRequestCode, useSampleAccounts } from '../../api/account';
+import { useRequestCode, useServerFacts } from '../../api/account';
 import { useSession } from '../../stores/session';
 import { Button, Chip, NoticeBox, Row, Stack, Text } from '..';
 import { TextField, useSchemaForm } from '../form';
 import { isAboutTheField, SignInFailure } from './SignInFailure';
+import { styles } from './styles/EmailForm.styles';
 
 export function EmailForm({ email, onSent }) {
     const { t } = useTranslation('account');
     const expired = useSession((session) => session.expired);
-    const samples = useSampleAccounts().data ?? [];
+    const samples = useServerFacts()?.sampleAccounts ?? [];
     const request = useRequestCode();
     const { control, handleSubmit, setError, setValue } = useSchemaForm(codeRequest, { email });
 
@@ -52,7 +53,7 @@ export function EmailForm({ email, onSent }) {
                     <Text variant="label" color="muted">
                         {t('signIn.samples')}
                     </Text>
-                    <Row wrap style={{ rowGap: 0 }}>
+                    <Row wrap style={styles.samples}>
                         {samples.map((sample) => (
                             <Chip
                                 key={sample.email}

@@ -1,17 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { formatTime } from '../../utils/format';
 import { NoticeBox } from '../NoticeBox';
 
 /** A lock says when it ends. A server that cannot be reached offers a retry. */
 export function SignInFailure({ error, onRetry }) {
-    const { t } = useTranslation('account');
-    if (!error) return null;
-    if (error.retryAt) {
-        const message = t('signIn.retryAt', { reason: error.message, time: formatTime(error.retryAt) });
-        return <NoticeBox tone="danger" icon="lock-closed" message={message} />;
-    }
-    if (error.status < 500) return null;
+    const { t } = useTranslation();
+    if (!error || isAboutTheField(error)) return null;
+    if (error.status === 429) return <NoticeBox tone="danger" icon="lock-closed" message={error.message} />;
     return (
         <NoticeBox
             tone="danger"
@@ -23,4 +18,4 @@ export function SignInFailure({ error, onRetry }) {
 }
 
 /** Whether the server objected to what was typed, which then shows beside the field. */
-export const isAboutTheField = (error) => error.status < 500 && !error.retryAt;
+export const isAboutTheField = (error) => error.status < 500 && error.status !== 429;

@@ -1,0 +1,30 @@
+import { accountChanges } from '@packstring/rules/schemas/accounts';
+import { useTranslation } from 'react-i18next';
+
+import { useChangeAccount } from '../../api/account';
+import { toast } from '../../stores/overlays';
+import { Button, OfflineNote } from '..';
+import { NameField } from '../auth';
+import { FormError, useSchemaForm } from '../form';
+import { Sheet } from '../sheet';
+
+export function NameSheet({ name, onClose }) {
+    const { t } = useTranslation('account');
+    const change = useChangeAccount();
+    const { control, submit, isDirty, isSubmitting } = useSchemaForm(accountChanges, { displayName: name });
+
+    const save = submit(async (changes) => {
+        await change.mutateAsync(changes);
+        onClose();
+        toast(t('name.saved'));
+    });
+
+    return (
+        <Sheet title={t('name.title')} dirty={isDirty} onClose={onClose}>
+            <NameField control={control} onSubmitEditing={save} />
+            <FormError control={control} />
+            <OfflineNote />
+            <Button label={t('actions.save')} needsSignal loading={isSubmitting} onPress={save} />
+        </Sheet>
+    );
+}

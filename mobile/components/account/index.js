@@ -1,0 +1,3 @@
+export { CreditsSheet } from './CreditsSheet';
+export { Identity } from './Identity';
+export { NameSheet } from './NameSheet';

@@ -1,0 +1,1 @@
+// Phones load one bundle: see the web twin.
