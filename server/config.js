@@ -3,16 +3,29 @@ import { z } from 'zod';
 const count = z.coerce.number().int().positive();
 const setting = z.string().optional();
 
+const proxyAddress = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'uniquelocal'])]);
+const isHopCount = (value) => /^[1-9]$/.test(value);
+const addressesIn = (value) => value.split(/\s*,\s*/);
+const proxies = z
+    .string()
+    .trim()
+    .refine(
+        (value) => isHopCount(value) || z.array(proxyAddress).safeParse(addressesIn(value)).success,
+        'Give the number of proxies in front of the server, or their addresses or ranges with commas between.',
+    )
+    .transform((value) => (isHopCount(value) ? (address, hop) => hop < Number(value) : addressesIn(value)));
+
 const environment = z.object({
     HOST: z.string().default('127.0.0.1'),
     PORT: z.coerce.number().int().min(0).max(65535).default(3000),
     DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
     DATABASE_POOL_SIZE: count.default(16),
+    DATABASE_WAIT_MS: count.default(3000),
     SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
     MAIL_FROM: z.string().default('Packstring <no-reply@localhost>'),
     PAYMENT_GATEWAY: setting,
     SIGNING_KEY: z.string().min(32).optional(),
-    TRUST_PROXY: setting,
+    TRUST_PROXY: proxies.optional(),
     CODES_PER_HOUR: count.default(30),
     REQUESTS_PER_MINUTE: count.default(1200),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
@@ -24,6 +37,8 @@ const environment = z.object({
     FCM_CREDENTIALS_FILE: setting,
     FCM_URL: z.url().optional(),
 });
+
+export const SETTING_NAMES = Object.keys(environment.shape);
 
 /** A mistake of the operator's, which the command reports without a stack trace. */
 export class SetupError extends Error {}

@@ -4,7 +4,7 @@ import { loadGateway } from '../adapters/payments/index.js';
 import { assembleServer } from '../assemble.js';
 import { readConfig, SetupError } from '../config.js';
 import { createContext } from '../context.js';
-import { openDatabase } from '../db/index.js';
+import { configuredDatabase, openDatabase } from '../db/index.js';
 import { createLog } from '../log.js';
 import { listen } from './listen.js';
 
@@ -28,12 +28,7 @@ export async function run({ host, port, data, sampleData }) {
     const config = readConfig({ HOST: host, PORT: port });
     refuseUnreadyExposure(config);
     const log = createLog(config.LOG_LEVEL);
-    const db = await openDatabase({
-        url: config.DATABASE_URL,
-        poolSize: config.DATABASE_POOL_SIZE,
-        dataDir: data,
-        log,
-    });
+    const db = await openDatabase(configuredDatabase(config, data, log));
     const gateway = await loadGateway(config.PAYMENT_GATEWAY, db);
     await listen(await assembleServer(await createContext({ db, config, log, gateway })), { sampleData });
 }

@@ -1,21 +1,29 @@
-import pg from 'pg';
+import { SetupError } from '../config.js';
+import { createListener } from './listener.js';
+import { Pool } from './pool.js';
 
-import { types } from './queries.js';
+// The last frees the locks of a server that froze in the middle of a transaction.
+const SETTINGS = ['TimeZone=UTC', 'DateStyle=ISO', 'jit=off', 'idle_in_transaction_session_timeout=120s'];
 
-export async function connect(url, log) {
-    const pool = new pg.Pool({ connectionString: url, max: 16, types, options: '-c TimeZone=UTC -c jit=off' });
-    pool.on('error', (error) => log.warn({ err: error }, 'database connection lost'));
-    const listener = new pg.Client({ connectionString: url });
-    await listener.connect();
-
-    return {
-        isShared: true,
-        pool,
-        /** `onMessage` gets each payload, and null whenever some may have been missed. */
-        async listen(channel, onMessage) {
-            listener.on('notification', (message) => message.channel === channel && onMessage(message.payload));
-            await listener.query(`LISTEN ${channel}`);
-        },
-        close: () => Promise.all([listener.end(), pool.end()]),
+export async function open({ url, poolSize = 16, waitMs, log }) {
+    const connection = {
+        connectionString: url,
+        application_name: 'packstring',
+        options: SETTINGS.map((setting) => `-c ${setting}`).join(' '),
+        connectionTimeoutMillis: waitMs,
+        keepAlive: true,
+        keepAliveInitialDelayMillis: 10_000,
     };
+    // The socket adapter keeps one connection for itself. Idle ones stay, since they hold the prepared statements.
+    const pool = new Pool({ ...connection, max: poolSize + 1, idleTimeoutMillis: 600_000 });
+    pool.on('error', (error) => log.warn({ err: error }, 'database connection lost'));
+    await pool.query('SELECT').catch(async (error) => {
+        await pool.end();
+        const { host, pathname } = new URL(url);
+        const cause = error.message || error.code;
+        throw new SetupError(`Cannot use PostgreSQL at ${host}${pathname}: ${cause}\nCheck DATABASE_URL.`);
+    });
+
+    const listener = createListener(connection, log);
+    return { isShared: true, pool, listen: listener.listen, close: () => Promise.all([listener.close(), pool.end()]) };
 }

@@ -1,9 +1,7 @@
-import pg from 'pg';
+import { inTransaction } from './pool.js';
 
-// Counts and cents come as bigint, and all stay far below 2^53.
-export const types = new pg.TypeOverrides();
-types.setTypeParser(pg.types.builtins.INT8, Number);
-types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+const DEADLOCK_DETECTED = '40P01';
+const DEADLOCK_RETRIES = 3;
 
 const camelCase = (column) => column.replace(/_(.)/g, (_, letter) => letter.toUpperCase());
 
@@ -29,27 +27,31 @@ function queriesOn(client) {
     return { rows, row: async (text, values) => (await rows(text, values))[0] };
 }
 
+/** The loser of a deadlock has been rolled back whole, so it can safely run again. */
+async function retryingDeadlocks(attempt) {
+    for (let retries = 0; ; retries++) {
+        try {
+            return await attempt();
+        } catch (error) {
+            if (error.code !== DEADLOCK_DETECTED || retries === DEADLOCK_RETRIES) throw error;
+        }
+    }
+}
+
 export function wrapPool(pool) {
     /**
-     * Inside `work`, query only through `tx`: the embedded database has one connection.
-     * `tx.afterCommit(step)` is for what must not happen on a rollback, such as telling sockets or sending money.
+     * Inside `work`, query only through `tx`: the embedded database has one connection. `work` runs again if it loses
+     * a deadlock. `tx.afterCommit(step)` is for what must not happen on a rollback, such as telling sockets.
      */
     async function transaction(work) {
-        const client = await pool.connect();
-        const steps = [];
-        let result;
-        try {
-            await client.query('BEGIN');
-            result = await work({ ...queriesOn(client), afterCommit: (step) => steps.push(step) });
-            await client.query('COMMIT');
-        } catch (error) {
-            await client.query('ROLLBACK');
-            throw error;
-        } finally {
-            client.release();
-        }
+        let steps;
+        const attempt = (client) => {
+            steps = [];
+            return inTransaction(client, () => work({ ...queriesOn(client), afterCommit: (step) => steps.push(step) }));
+        };
+        const result = await retryingDeadlocks(() => pool.withClient(attempt));
         for (const step of steps) await step();
         return result;
     }
-    return { ...queriesOn(pool), transaction };
+    return { ...queriesOn({ query: (statement) => retryingDeadlocks(() => pool.query(statement)) }), transaction };
 }
