@@ -96,3 +96,18 @@ BEGIN
 END $$;
 CREATE TRIGGER relist AFTER INSERT OR UPDATE OR DELETE ON services
     FOR EACH ROW EXECUTE FUNCTION relist_provider_of_service();
+
+CREATE TABLE gold_insights (
+    provider_id uuid NOT NULL REFERENCES providers,
+    month text COLLATE "C" NOT NULL,
+    views int NOT NULL,
+    website_taps int NOT NULL,
+    PRIMARY KEY (provider_id, month)
+);
+
+-- Who has been counted today: a hash of visitor, provider, kind and day, which goes when the day ends.
+CREATE TABLE counted_visits (
+    mark text PRIMARY KEY,
+    expires_at timestamptz NOT NULL
+);
+CREATE INDEX ON counted_visits (expires_at);

@@ -11,7 +11,7 @@ const LONGEST_QUEUE = 40;
 
 const inTurn = pLimit(2);
 
-async function runConverter(source) {
+async function runConverter(path) {
     const converter = fork(CONVERTER, {
         serialization: 'advanced',
         execArgv: [],
@@ -21,17 +21,17 @@ async function runConverter(source) {
     });
     let result;
     converter.once('message', (message) => (result = message));
-    converter.send(source);
+    converter.send(path);
     await once(converter, 'close');
     return result;
 }
 
-/** `source` is a file's path or its bytes. Gives upright JPEGs without metadata, as `{ list, full }`. */
-export async function convertPhoto(source) {
+/** Turns the file at `path` into upright JPEGs without metadata, as `{ list, full }`. */
+export async function convertPhoto(path) {
     if (inTurn.pendingCount >= LONGEST_QUEUE) {
         throw new Refusal(503, 'unavailable', 'Many photos are being uploaded right now. Try again in a moment.');
     }
-    const result = await inTurn(runConverter, source);
+    const result = await inTurn(runConverter, path);
     if (!result)
         throw new Refusal(503, 'unavailable', 'This photo could not be processed. Try again, or use a smaller one.');
     if (result.problem) throw result.problem === 'too_many_pixels' ? tooManyPixels() : notAPicture();

@@ -22,8 +22,8 @@ async function openHeic(bytes) {
     return fromPixels(data, { width, height, channels: 4 });
 }
 
-async function convert(source) {
-    const bytes = typeof source === 'string' ? await readFile(source) : source;
+async function convert(path) {
+    const bytes = await readFile(path);
     // An iPhone's picture is made of more tiles than sharp accepts unless `unlimited`.
     const { width, height, compression } = await sharp(bytes, { limitInputPixels: false, unlimited: true }).metadata();
     if (width * height > LIMITS.photoPixels) return { problem: 'too_many_pixels' };
@@ -41,7 +41,7 @@ async function convert(source) {
     return { list: await encode(LIST_EDGE), full: await encode(FULL_EDGE) };
 }
 
-process.once('message', async (source) => {
-    const result = await convert(source).catch(() => ({ problem: 'not_a_picture' }));
+process.once('message', async (path) => {
+    const result = await convert(path).catch(() => ({ problem: 'not_a_picture' }));
     process.send(result, () => process.exit());
 });

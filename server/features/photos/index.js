@@ -1,3 +1,3 @@
 export { assertOwnPhotos, deletePhotosOf, removeUnusedPhotos, setProfilePhotos, shareWith } from './access.js';
 export { routes } from './routes.js';
-export { savePhoto } from './save.js';
+export { storePhoto } from './store.js';

@@ -8,7 +8,8 @@ import { photoQuery } from '@packstring/rules/schemas/photos';
 
 import { createLimiter } from '../../http/limiter.js';
 import { readPhoto } from './access.js';
-import { savePhoto } from './save.js';
+import { convertPhoto } from './convert.js';
+import { storePhoto } from './store.js';
 
 const ENVELOPE_BYTES = 16 * 1024;
 
@@ -38,7 +39,7 @@ export async function routes(app, ctx) {
 
     app.post('/photos', { schema: { summary: 'Upload a photo, as the multipart field "photo"' } }, async (request) => {
         await spendUpload(request.user.id);
-        return savePhoto(ctx, request.user, await receivePhoto(request));
+        return storePhoto(ctx, request.user, await convertPhoto(await receivePhoto(request)));
     });
 
     app.get(

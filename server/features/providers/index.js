@@ -1,3 +1,4 @@
+export { forgetVisitors } from './insights.js';
 export { listedProvider, lockOwnProvider, ownProvider } from './lookup.js';
 export { setUpPayout } from './payout.js';
 export { saveProfile } from './profile.js';

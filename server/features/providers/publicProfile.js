@@ -1,3 +1,4 @@
+import { countVisit } from './insights.js';
 import { listedProvider } from './lookup.js';
 import { publicProfileView } from './views.js';
 
@@ -6,5 +7,6 @@ export async function readPublicProfile(ctx, user, providerId) {
     const services = await ctx.db.rows('SELECT * FROM services WHERE provider_id = $1 AND active ORDER BY seq', [
         providerId,
     ]);
+    await countVisit(ctx, provider, user, 'view');
     return publicProfileView(provider, services, ctx.clock.now());
 }

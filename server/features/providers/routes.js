@@ -1,8 +1,15 @@
 import { idParams } from '@packstring/rules/schemas/fields';
-import { pointQuery, profile, profileChanges, showcaseChanges } from '@packstring/rules/schemas/providers';
+import {
+    insightsQuery,
+    pointQuery,
+    profile,
+    profileChanges,
+    showcaseChanges,
+} from '@packstring/rules/schemas/providers';
 import { service, serviceChanges } from '@packstring/rules/schemas/services';
 
 import { rooms } from '../../http/live.js';
+import { countWebsiteTap, readInsights } from './insights.js';
 import { ownProvider } from './lookup.js';
 import { setUpPayout } from './payout.js';
 import { changeProfile, saveProfile } from './profile.js';
@@ -49,6 +56,20 @@ export function routes(app, ctx) {
         '/pro/showcase',
         { schema: { summary: 'Change your Gold profile', body: showcaseChanges } },
         ({ user, body }) => changeShowcase(ctx, user, body),
+    );
+
+    app.get(
+        '/pro/insights',
+        { schema: { summary: 'Views and website taps by month', querystring: insightsQuery } },
+        ({ user, query }) => readInsights(ctx, user, query),
+    );
+    app.post(
+        '/providers/:id/website-taps',
+        { schema: { summary: 'Count a tap on "Book on website"', params: idParams } },
+        async ({ user, params }, reply) => {
+            await countWebsiteTap(ctx, user, params.id);
+            return reply.code(204).send();
+        },
     );
 
     app.get('/pro/services', { schema: { summary: 'Your services' } }, ({ user }) => listServices(ctx, user));

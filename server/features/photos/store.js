@@ -1,11 +1,9 @@
 import { signedOut } from '@packstring/rules/refusal';
 
 import { urlOf } from './access.js';
-import { convertPhoto } from './convert.js';
 
-/** `source` is a file's path or its bytes. */
-export async function savePhoto({ db, clock }, user, source) {
-    const { list, full } = await convertPhoto(source);
+/** `list` and `full` are finished JPEGs. */
+export async function storePhoto({ db, clock }, user, { list, full }) {
     // The lock keeps a photo from arriving just after its owner's account was deleted.
     const photo = await db.row(
         `INSERT INTO photos (owner_id, list_size, full_size, idle_since)
