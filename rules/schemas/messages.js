@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { LIMITS } from '../limits.js';
 import { id, text, wholeNumber } from './fields.js';
+import { photoUrl } from './photos.js';
 
 /** A message's place in its thread, counted from 1. */
 export const messageSeq = wholeNumber(0, 2_000_000_000);
@@ -18,7 +19,7 @@ export const newMessage = z
         conversationId: id,
         clientId: text(100).min(1, 'Give each message an id of your own, so that a resend is stored once.'),
         body: text(LIMITS.messageLength).nullish(),
-        photoUrl: text(200).nullish(),
+        photoUrl: photoUrl.nullish(),
     })
     .refine(({ body, photoUrl }) => body || photoUrl, { path: ['body'], error: 'Write a message or attach a photo.' });
 

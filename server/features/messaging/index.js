@@ -1,1 +1,5 @@
-export function routes() {}
+export { readConversation } from './inbox.js';
+export { openConversation } from './open.js';
+export { markDelivered, markRead } from './receipts.js';
+export { routes } from './routes.js';
+export { sendMessage } from './send.js';

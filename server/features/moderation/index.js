@@ -1,3 +1,4 @@
-export function routes() {}
+export { fileReport } from './report.js';
+export { routes } from './routes.js';
 
 export async function carryOutAdminRequests() {}

@@ -1,1 +1,2 @@
-export function routes() {}
+export { leaveReview } from './leave.js';
+export { routes } from './routes.js';

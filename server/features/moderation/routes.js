@@ -1,0 +1,20 @@
+import { idParams } from '@packstring/rules/schemas/fields';
+import { newReport } from '@packstring/rules/schemas/reports';
+
+import { fileReport } from './report.js';
+
+const REPORT_URLS = {
+    thread: '/conversations/:id/report',
+    profile: '/providers/:id/report',
+    booking: '/bookings/:id/report',
+};
+
+export function routes(app, ctx) {
+    for (const [kind, url] of Object.entries(REPORT_URLS)) {
+        app.post(
+            url,
+            { schema: { summary: `Report a ${kind}`, params: idParams, body: newReport[kind] } },
+            ({ user, params, body }) => fileReport(ctx, user, { kind, id: params.id, ...body }),
+        );
+    }
+}
