@@ -10,7 +10,7 @@ export async function markDelivered(ctx, user, { messageId }, origin) {
         [user.id, messageId, ctx.clock.now()],
     );
     if (!senderId) throw notFound('Message');
-    tellMembers(ctx, [senderId], origin, 'message:delivered', receipt);
+    await tellMembers(ctx, [senderId], origin, 'message:delivered', receipt);
     return receipt;
 }
 
@@ -25,7 +25,7 @@ export async function markRead(ctx, user, { conversationId, seq }, origin) {
     ]);
     if (!sender) throw notFound('Conversation');
     const receipt = { conversationId, recipientId: user.id, seq: readSeq, readAt };
-    tellMembers(ctx, [sender, user.id], origin, 'thread:read', receipt);
+    await tellMembers(ctx, [sender, user.id], origin, 'thread:read', receipt);
     if (noticeRead) ctx.live.changed('notices', { userId: user.id });
     return receipt;
 }

@@ -1,5 +1,11 @@
 import { idParams } from '@packstring/rules/schemas/fields';
-import { deliveryReceipt, messageSeq, newMessage, readReceipt, threadOpening } from '@packstring/rules/schemas/messages';
+import {
+    deliveryReceipt,
+    messageSeq,
+    newMessage,
+    readReceipt,
+    threadOpening,
+} from '@packstring/rules/schemas/messages';
 import { z } from 'zod';
 
 import { cursorOf } from '../../http/paging.js';

@@ -37,7 +37,7 @@ const storeWithPhoto = (db, user, input, now) =>
 export async function sendMessage(ctx, user, input, origin) {
     const save = input.photoUrl ? storeWithPhoto : store;
     const { message, notified, isNew } = await save(ctx.db, user, input, ctx.clock.now());
-    if (isNew) tellMembers(ctx, [message.recipientId, user.id], origin, 'message:new', message);
+    if (isNew) await tellMembers(ctx, [message.recipientId, user.id], origin, 'message:new', message);
     if (notified) ctx.live.changed('notices', { userId: message.recipientId });
     return { message };
 }

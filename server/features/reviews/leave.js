@@ -13,7 +13,8 @@ export async function leaveReview(ctx, user, { bookingId, rating, text }) {
             [bookingId, user.id],
         );
         if (!booking) throw notFound('Booking');
-        if (!booking.completedAt) throw conflict('not_completed', 'You can leave a review once the booking is completed.');
+        if (!booking.completedAt)
+            throw conflict('not_completed', 'You can leave a review once the booking is completed.');
 
         // The recount needs the provider's lock, which comes before the booking's.
         await lockCalendar(ctx, tx, booking.providerId);
