@@ -1,6 +1,6 @@
 // What a provider's request does to a membership. A decision is `{ kind, membership, charge? }`: the membership from
 // now on, and a charge that changes it further only if it succeeds.
-import { ended, isOwing, monthCharge, unlessAwaited } from './membership.js';
+import { afterPayment, ended, isOwing, monthCharge, unlessAwaited } from './membership.js';
 import { isUpgrade, upgradeCents } from './plans.js';
 import { conflict } from './refusal.js';
 
@@ -57,3 +57,6 @@ export function decideCancel(membership, _, { now }) {
 }
 
 export const DECISIONS = { subscribe: decideSubscribe, change: decideChange, cancel: decideCancel };
+
+/** The membership that a decision leads to if its charge succeeds. */
+export const outcomeOf = ({ membership, charge }, now) => (charge ? afterPayment(membership, charge, now) : membership);

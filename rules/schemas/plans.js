@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { PLANS } from '../plans.js';
-import { expectedCents } from './fields.js';
+import { expectedCents, wholeNumber } from './fields.js';
 
 const plan = z.enum(PLANS, 'Choose bronze, silver or gold.');
 
@@ -17,3 +17,9 @@ export const planPreview = z
         now: z.stringbool('Give true or false.').optional(),
     })
     .refine((query) => query.plan || query.action === 'cancel', { path: ['plan'], error: 'Name the plan.' });
+
+/** An average month, typed into the plan adviser. */
+export const salesFigures = z.object({
+    salesCents: expectedCents.max(10_000_000_00, 'The most is $10,000,000.').nullable(),
+    bookings: wholeNumber(0, 10_000).nullable(),
+});

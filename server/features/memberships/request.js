@@ -4,28 +4,14 @@ import { decideCancel, decideChange, decideSubscribe } from '@packstring/rules/p
 import { conflict, forbidden } from '@packstring/rules/refusal';
 
 import { ownProvider } from '../providers/index.js';
-import { beginAttempt, collect, readCharge, reconcile } from './attempts.js';
-import { isDue, renew } from './renew.js';
+import { beginAttempt, collect } from './attempts.js';
+import { catchUp } from './renew.js';
 import { saveMembership } from './save.js';
-import { listPlans, lockAccounts, readAccounts } from './store.js';
+import { listPlans, lockAccounts } from './store.js';
 
-export async function ownProviderId(db, user) {
+export function billedProvider(db, user) {
     if (!user.roles.includes('pro')) throw forbidden('pro_only', 'This needs a professional account.');
-    return (await ownProvider(db, user)).id;
-}
-
-/** Does what the sweeps have yet to do, so that a request never depends on whether they have run. */
-async function catchUp(ctx, providerId) {
-    const read = async () => (await readAccounts(ctx.db, [providerId]))[0].membership;
-    let membership = await read();
-    if (membership.awaited) {
-        await reconcile(ctx, [await readCharge(ctx.db, membership.awaited.chargeId)]);
-        membership = await read();
-    }
-    while (isDue(membership, ctx.clock.now())) {
-        await renew(ctx, ctx.clock.now(), [providerId]);
-        membership = await read();
-    }
+    return ownProvider(db, user);
 }
 
 function checkDecision({ provider, membership }, { charge }, { plan, expectedChargeCents }, now) {
@@ -46,7 +32,7 @@ function checkDecision({ provider, membership }, { charge }, { plan, expectedCha
 const planRequest =
     (decide) =>
     async (ctx, user, input = {}) => {
-        const providerId = await ownProviderId(ctx.db, user);
+        const { id: providerId } = await billedProvider(ctx.db, user);
         await catchUp(ctx, providerId);
         const charge = await ctx.db.transaction(async (tx) => {
             const [account] = await lockAccounts(tx, [providerId]);

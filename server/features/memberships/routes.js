@@ -1,5 +1,9 @@
-import { planChange, subscription } from '@packstring/rules/schemas/plans';
+import { planChange, planPreview, subscription } from '@packstring/rules/schemas/plans';
+import { z } from 'zod';
 
+import { cursorOf } from '../../http/paging.js';
+import { billingHistory, recentSales } from './history.js';
+import { previewRequest } from './preview.js';
 import { cancelPlan, changePlan, subscribe } from './request.js';
 import { planStatus } from './status.js';
 import { listPlans } from './store.js';
@@ -12,6 +16,24 @@ export function routes(app, ctx) {
 
     app.get('/billing/status', { schema: { summary: 'The own plan and its dates' } }, ({ user }) =>
         planStatus(ctx, user),
+    );
+
+    app.get(
+        '/billing/preview',
+        { schema: { summary: 'What a plan request would charge and change', querystring: planPreview } },
+        ({ user, query }) => previewRequest(ctx, user, query),
+    );
+
+    app.get(
+        '/billing/history',
+        { schema: { summary: 'Plan charges, newest first', querystring: z.object({ cursor: cursorOf(1) }) } },
+        ({ user, query }) => billingHistory(ctx, user, query),
+    );
+
+    app.get(
+        '/billing/recent-sales',
+        { schema: { summary: 'Own sales of the last twelve months, for comparing plans' } },
+        ({ user }) => recentSales(ctx, user),
     );
 
     app.post(

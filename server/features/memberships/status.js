@@ -1,6 +1,7 @@
 import { asOf, endsAt, hidesAt, NO_MEMBERSHIP } from '@packstring/rules/membership';
 import { configOf } from '@packstring/rules/plans';
 
+import { countFutureSlots } from '../calendar/index.js';
 import { listPlans, readAccounts } from './store.js';
 
 export function describeMembership(membership, plans) {
@@ -21,7 +22,10 @@ export function describeMembership(membership, plans) {
 
 export async function planStatus({ db, clock }, user) {
     const provider = await db.row('SELECT id FROM providers WHERE user_id = $1', [user.id]);
-    if (!provider) return describeMembership(NO_MEMBERSHIP);
+    if (!provider) return { ...describeMembership(NO_MEMBERSHIP), slotsToReview: 0 };
     const [{ membership }] = await readAccounts(db, [provider.id]);
-    return describeMembership(asOf(membership, clock.now()), await listPlans(db));
+    const now = clock.now();
+    const { closedByGold } = await countFutureSlots(db, provider.id, now);
+    const status = describeMembership(asOf(membership, now), await listPlans(db));
+    return { ...status, slotsToReview: status.plan === 'gold' ? 0 : closedByGold };
 }

@@ -1,0 +1,39 @@
+import { formatCents } from '@packstring/rules/money';
+import { MINUTE } from '@packstring/rules/durations';
+import { useTranslation } from 'react-i18next';
+
+import { NoticeBox } from '..';
+import { usePlanStatus } from '../../api/billing';
+import { openScreen } from '../../app/navigation/navigationRef';
+import { useServerNow } from '../../hooks/useServerNow';
+import { formatDate, formatDateTime } from '../../utils/format';
+import { planName } from './wording';
+
+/** Warns of a plan that is past due or ending, and is otherwise empty. */
+export function PlanWarning({ status, action }) {
+    const { t } = useTranslation('plans', { keyPrefix: 'warning' });
+    const now = useServerNow(MINUTE);
+    const { plan, subscriptionStatus, renewalCents, hidesAt, endsAt } = status;
+    if (!endsAt) return null;
+    const ends = formatDate(endsAt);
+    if (subscriptionStatus !== 'past_due') {
+        const title = t('endingTitle', { plan: planName(plan), ends });
+        return <NoticeBox tone="waiting" title={title} message={t('ending')} action={action} />;
+    }
+    return (
+        <NoticeBox
+            tone="danger"
+            title={t('failedTitle', { amount: formatCents(renewalCents) })}
+            message={t(new Date(hidesAt) <= now ? 'hidden' : 'hides', { hides: formatDateTime(hidesAt), ends })}
+            action={action}
+        />
+    );
+}
+
+/** The same warning on another screen, leading to Plan and Billing. */
+export function PlanAlert() {
+    const { t } = useTranslation('plans');
+    const { data: status } = usePlanStatus();
+    const action = { label: t('warning.open'), onPress: () => openScreen('PlanAndBilling') };
+    return status ? <PlanWarning status={status} action={action} /> : null;
+}

@@ -1,0 +1,2 @@
+export { PlanAlert } from './PlanAlert';
+export { PlanChooser } from './PlanChooser';

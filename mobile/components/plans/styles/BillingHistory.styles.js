@@ -1,0 +1,6 @@
+import { StyleSheet } from 'react-native';
+
+export const styles = StyleSheet.create({
+    amount: { alignItems: 'flex-end' },
+    badge: { alignSelf: 'flex-end' },
+});
