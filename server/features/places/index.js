@@ -1,1 +1,3 @@
-export function routes() {}
+export { labelNear } from './lookup.js';
+export { routes } from './routes.js';
+export { viewGrid } from './viewGrid.js';

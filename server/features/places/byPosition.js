@@ -1,0 +1,46 @@
+import { milesBetween, milesToDegrees, wrapLng } from '@packstring/rules/geo';
+
+import { KIND } from './gazetteer.js';
+import { viewGrid } from './viewGrid.js';
+
+const NEAR_MILES = 150;
+
+/** The nearest town as `{ label, lat, lng, miles }`, or null far from any. */
+export function nearestTown({ size, kinds, latAt, lngAt, placeAt }, point) {
+    // So close by, the earth is flat enough to compare distances in degrees.
+    const squeeze = Math.cos((point.lat * Math.PI) / 180);
+    let [nearest, least] = [-1, milesToDegrees(NEAR_MILES) ** 2];
+    for (let place = 0; place < size; place++) {
+        const northward = (latAt(place) - point.lat) ** 2;
+        if (northward >= least || kinds[place] !== KIND.town) continue;
+        const squared = northward + (wrapLng(lngAt(place) - point.lng) * squeeze) ** 2;
+        if (squared < least) [nearest, least] = [place, squared];
+    }
+    if (nearest < 0) return null;
+    const town = placeAt(nearest);
+    return { ...town, miles: milesBetween(point, town) };
+}
+
+/** The names that a map writes: the best-known town or forest of each square, less those that would collide. */
+export function namesInView({ size, kinds, ranks, latAt, lngAt, nameAt }, view) {
+    const grid = viewGrid(view);
+    const bestOfSquare = new Map();
+    for (let place = 0; place < size; place++) {
+        if (kinds[place] > KIND.forest || !grid.shows(latAt(place), lngAt(place))) continue;
+        const square = grid.squareAt(grid.xOf(lngAt(place)), grid.yOf(latAt(place)));
+        if (!(ranks[bestOfSquare.get(square)] >= ranks[place])) bestOfSquare.set(square, place);
+    }
+
+    const written = [];
+    for (const place of [...bestOfSquare.values()].sort((a, b) => ranks[b] - ranks[a])) {
+        const [x, y] = [grid.xOf(lngAt(place)), grid.yOf(latAt(place))];
+        const collides = written.some((other) => Math.abs(other.x - x) < 1.8 && Math.abs(other.y - y) < 0.7);
+        if (!collides) written.push({ place, x, y });
+    }
+    return written.map(({ place }) => ({
+        name: nameAt(place),
+        kind: kinds[place] === KIND.forest ? 'forest' : 'town',
+        lat: latAt(place),
+        lng: lngAt(place),
+    }));
+}
