@@ -20,7 +20,7 @@ const environment = z.object({
     PORT: z.coerce.number().int().min(0).max(65535).default(3000),
     DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
     DATABASE_POOL_SIZE: count.default(16),
-    DATABASE_WAIT_MS: count.default(3000),
+    DATABASE_WAIT_MS: count.optional(),
     SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
     MAIL_FROM: z.string().default('Packstring <no-reply@localhost>'),
     PAYMENT_GATEWAY: setting,

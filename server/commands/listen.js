@@ -1,20 +1,16 @@
-import closeWithGrace from 'close-with-grace';
-
 import { SetupError } from '../config.js';
+import { closeOnSignal } from './shutdown.js';
 
 /** Listens, sweeps and says where, until a signal ends the process. */
 export async function listen(server, { sampleData }) {
-    const { config, log } = server.ctx;
+    const { config } = server.ctx;
     const sampleAccounts = sampleData ? await (await import('../sample/index.js')).addSampleData(server.ctx) : [];
     const address = await server.app.listen({ host: config.HOST, port: config.PORT }).catch(async (error) => {
         await server.close();
         throw new SetupError(`Cannot listen on ${config.HOST}:${config.PORT}: ${error.message}`);
     });
     server.sweeper.start();
-    closeWithGrace({ delay: 20_000, logger: log }, async ({ err }) => {
-        if (err) log.error({ err }, 'stopping after an unexpected error');
-        await server.close();
-    });
+    closeOnSignal(server);
     console.log(`Packstring is ready at ${address}`);
     for (const { email, label } of sampleAccounts) console.log(`  Sample account: ${email} (${label})`);
 }

@@ -14,7 +14,7 @@ loopback.addAddress('::1', 'ipv6');
 
 const isLoopback = (host) => host === 'localhost' || loopback.check(host, isIP(host) === 6 ? 'ipv6' : 'ipv4');
 
-function refuseUnreadyExposure({ HOST, SMTP_URL, PAYMENT_GATEWAY }) {
+export function refuseUnreadyExposure({ HOST, SMTP_URL, PAYMENT_GATEWAY }) {
     const needs = [
         !SMTP_URL && 'Set SMTP_URL, so that sign-in codes reach people by mail.',
         !PAYMENT_GATEWAY && 'Set PAYMENT_GATEWAY to your gateway module, or to "local" to state that no money moves.',

@@ -26,7 +26,8 @@ export async function openDatabase(options) {
 export const configuredDatabase = (config, dataDir, log) => ({
     url: config.DATABASE_URL,
     poolSize: config.DATABASE_POOL_SIZE,
-    waitMs: config.DATABASE_WAIT_MS,
+    // The embedded database has one connection, for which everything queues.
+    waitMs: config.DATABASE_WAIT_MS ?? (config.DATABASE_URL ? 5000 : 30_000),
     dataDir,
     log,
 });

@@ -21,3 +21,6 @@ export async function scratchDatabase() {
     const url = Object.assign(new URL(TEST_DATABASE_URL), { pathname: name }).href;
     return { url, drop: () => administer(`DROP DATABASE ${name} WITH (FORCE)`) };
 }
+
+/** For a test that never uses TEST_DATABASE_URL, and would only repeat itself in the run on PostgreSQL. */
+export const embeddedOnly = { skip: Boolean(TEST_DATABASE_URL) && 'runs with the embedded database' };
