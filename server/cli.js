@@ -3,6 +3,8 @@ import { program } from 'commander';
 
 import { SetupError } from './config.js';
 
+const DATA_OPTION = ['--data <dir>', 'folder of the embedded database, unless DATABASE_URL is set', 'data'];
+
 // Each command loads only its own code, which keeps start-up short.
 const runner =
     (name) =>
@@ -17,16 +19,28 @@ const serverCommand = (name, description) =>
         .option('--port <number>', 'port to listen on; 0 picks a free one (default: 3000)')
         .action(runner(name));
 
+const maintenanceCommand = (name, argument, description) =>
+    program
+        .command(name)
+        .argument(argument)
+        .description(description)
+        .option(...DATA_OPTION)
+        .action(runner(name));
+
 program.name('packstring').description('The Packstring server.');
 
 serverCommand('serve', 'run the server, on PostgreSQL when DATABASE_URL is set')
-    .option('--data <dir>', 'folder of the embedded database', 'data')
+    .option(...DATA_OPTION)
     .option('--sample-data', 'fill an empty database with the sample marketplace');
 
 serverCommand('standin', 'run the server in memory for development and tests; the code is 000000').option(
     '--empty',
     'start without the sample marketplace',
 );
+
+maintenanceCommand('sql', '<statements>', "run SQL: the administrator's console");
+maintenanceCommand('backup', '<file>', 'save the whole database to a new file');
+maintenanceCommand('restore', '<file>', 'fill an empty database, of either kind, from a backup');
 
 try {
     await program.parseAsync();
