@@ -55,5 +55,5 @@ export default [
     },
     { files: ['mobile/*.js', 'mobile/scripts/**', 'mobile/testing/**'], languageOptions: { globals: globals.node } },
     { files: ['mobile/**/*.test.js', 'mobile/testing/**'], languageOptions: { globals: globals.jest } },
-    { files: ['**/*.test.js'], rules: { 'import/no-restricted-paths': 'off' } },
+    { files: ['**/*.test.js', 'mobile/testing/**'], rules: { 'import/no-restricted-paths': 'off' } },
 ];

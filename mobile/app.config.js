@@ -50,6 +50,7 @@ module.exports = {
             'READ_EXTERNAL_STORAGE',
             'WRITE_EXTERNAL_STORAGE',
             'SYSTEM_ALERT_WINDOW',
+            'RECEIVE_BOOT_COMPLETED',
             'USE_BIOMETRIC',
             'USE_FINGERPRINT',
         ].map((name) => `android.permission.${name}`),

@@ -1,13 +1,11 @@
 import assert from 'node:assert/strict';
 import { after, before } from 'node:test';
-import { fileURLToPath } from 'node:url';
 
 import { arrangeAt, standinControls } from '../../server/testing/arrange.js';
 import { createClient } from '../../server/testing/client.js';
 import { launchBrowser } from './browser.js';
 import { startStandin } from './standin.js';
 
-const CLI = fileURLToPath(new URL('../../server/cli.js', import.meta.url));
 const PHONE = { width: 390, height: 844 };
 const PATIENCE = 45_000;
 
@@ -45,7 +43,7 @@ export function startProduct({ empty } = {}) {
     let server;
     let browser;
     const ready = Promise.all([
-        startStandin(CLI, { empty }).then((started) => (server = started)),
+        startStandin({ empty }).then((started) => (server = started)),
         launchBrowser().then((launched) => (browser = launched)),
     ]);
     before(() => ready);

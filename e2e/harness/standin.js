@@ -1,10 +1,13 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
+import { fileURLToPath } from 'node:url';
 
-/** Runs `packstring standin` on a free port, as a child process. `cli` is the path of the command's file. */
-export async function startStandin(cli, { empty } = {}) {
-    const args = [cli, 'standin', '--port', '0', ...(empty ? ['--empty'] : [])];
+const CLI = fileURLToPath(new URL('../../server/cli.js', import.meta.url));
+
+/** Runs `packstring standin` on a free port, as a child process. */
+export async function startStandin({ empty } = {}) {
+    const args = [CLI, 'standin', '--port', '0', ...(empty ? ['--empty'] : [])];
     const child = spawn(process.execPath, args, { stdio: ['ignore', 'pipe', 'inherit'] });
     const exited = once(child, 'exit');
     const url = await new Promise((resolve, reject) => {

@@ -49,7 +49,7 @@ export const medals = {
 
 /** The drawn scenery: three stops of sky, the sun, and four ridges from far to near. */
 export const skies = [
-    { sky: ['#123C7D', '#4A86C9', '#FBCB93'], sun: '#FFF3D6', ridges: ['#7598C9', '#466CA3', '#27466F', '#13253F'] },
+    { sky: ['#123C7D', '#4A86C9', '#FBCB93'], sun: '#FFF3D6', ridges: ['#6286BF', '#3F6399', '#27466F', '#13253F'] },
     { sky: ['#2B2F6B', '#B4668A', '#FDBA74'], sun: '#FFE8BD', ridges: ['#92709E', '#5E4F86', '#383461', '#1A1B3A'] },
     { sky: ['#0B4F6C', '#3FA3B5', '#E5F0C8'], sun: '#FFFDE8', ridges: ['#74B0B0', '#43858C', '#245B63', '#10323B'] },
     { sky: ['#1E3A66', '#C97B54', '#FCD98B'], sun: '#FFF6DA', ridges: ['#B08678', '#78606A', '#453D52', '#1F2033'] },

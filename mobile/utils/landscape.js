@@ -41,7 +41,7 @@ export function landscape(seed, palette) {
     ];
     return {
         sky,
-        sun: { color: sun, x: 230 + random() * 90, y: 106 },
+        sun: { color: sun, x: 215 + random() * 50, y: 106 },
         layers: paths.map((path, index) => ({ path, color: ridges[index] })),
     };
 }

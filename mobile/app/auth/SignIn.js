@@ -19,27 +19,29 @@ export default function SignIn() {
     const [{ email, codeSent }, setStep] = useState({ email: '', codeSent: false });
     return (
         <View style={styles.screen}>
-            <View style={styles.scenery}>
-                <Scenery seed="Packstring" palette={0} />
-                <LinearGradient colors={[colors.clear, colors.navy]} locations={[0.55, 1]} style={styles.dusk} />
-            </View>
             <KeyboardAwareScrollView
                 bottomOffset={ROOM_BELOW_FIELD}
                 keyboardShouldPersistTaps="handled"
-                contentContainerStyle={[
-                    styles.content,
-                    { paddingTop: top + space.xl, paddingBottom: bottom + space.xl },
-                ]}
+                contentContainerStyle={[styles.content, { paddingBottom: bottom + space.xl }]}
             >
-                <Text variant="banner" color="white" style={styles.brand}>
-                    {t('appName')}
-                </Text>
-                <Stack gap="sm" style={styles.pitch}>
-                    <Text variant="headline" color="white" heading={1} maxFontSizeMultiplier={1.2}>
-                        {t('signIn.headline')}
+                <View style={[styles.hero, { paddingTop: top + space.xl }]}>
+                    <View style={styles.scenery}>
+                        <Scenery seed="Packstring" palette={0} />
+                    </View>
+                    <Text variant="banner" color="white" style={styles.brand}>
+                        {t('appName')}
                     </Text>
-                    <Text color="white">{t('signIn.tagline')}</Text>
-                </Stack>
+                    <LinearGradient
+                        colors={[colors.clear, colors.scrim, colors.navy]}
+                        locations={[0, 0.25, 0.7]}
+                        style={styles.pitch}
+                    >
+                        <Text variant="headline" color="white" heading={1} maxFontSizeMultiplier={1.2}>
+                            {t('signIn.headline')}
+                        </Text>
+                        <Text color="white">{t('signIn.tagline')}</Text>
+                    </LinearGradient>
+                </View>
                 <Stack style={styles.card}>
                     {codeSent ? (
                         <CodeForm email={email} onChangeEmail={() => setStep({ email, codeSent: false })} />

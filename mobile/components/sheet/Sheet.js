@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, View } from 'react-native';
+import { Modal, Platform, Pressable, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -44,6 +44,7 @@ export function Sheet({ title, onClose, dirty, locked, children }) {
                         keyboardBlurBehavior="restore"
                         backgroundComponent={Background}
                         handleComponent={Handle}
+                        detached={Platform.OS === 'web'}
                         onClose={onClose}
                     >
                         <BottomSheetScrollView
