@@ -4,6 +4,8 @@ import path from 'node:path';
 import { test } from 'node:test';
 import { gunzipSync, gzipSync } from 'node:zlib';
 
+import sharp from 'sharp';
+
 import { listDataTables, listGuards, listUsedSequences } from '../db/catalog.js';
 import { openEngine } from '../db/index.js';
 import { createLog } from '../log.js';
@@ -36,6 +38,13 @@ async function newDatabase(t, kind) {
     };
 }
 
+async function uploadPhoto(user) {
+    const picture = sharp({ create: { width: 640, height: 480, channels: 3, background: 'olive' } });
+    const form = new FormData();
+    form.set('photo', new Blob([await picture.jpeg().toBuffer()], { type: 'image/jpeg' }), 'camp.jpg');
+    await user.post('/photos', form);
+}
+
 async function assertFails(command, message) {
     const { code, stderr } = await command;
     assert.match(stderr, message);
@@ -54,6 +63,7 @@ async function moveEverything(t, from, to) {
     const before = await source.serve(['--sample-data']);
     t.after(before.kill);
     const { hunter, booking } = await bookNextMonth(before);
+    await uploadPhoto(hunter);
     await before.stop();
     const edits = `UPDATE plan_configs SET monthly_cents = 1599; UPDATE bookings SET notes = $$${AWKWARD_TEXT}$$`;
     await assertSucceeds(source.run('sql', edits));
