@@ -9,6 +9,7 @@ import { carryOutAdminRequests } from './features/moderation/index.js';
 import { deliverNotices } from './features/notices/index.js';
 import { sendOwedRefunds } from './features/payments/index.js';
 import { removeUnusedPhotos } from './features/photos/index.js';
+import { forgetVisitors } from './features/providers/index.js';
 import { forgetEndedWindows } from './http/limiter.js';
 import { disconnectExpiredSockets } from './http/sockets.js';
 
@@ -27,4 +28,5 @@ export const SCHEDULE = [
     [forgetEndedWindows, MINUTE],
     [forgetOldCodes, HOUR],
     [removeUnusedPhotos, HOUR],
+    [forgetVisitors, HOUR],
 ];
