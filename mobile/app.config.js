@@ -2,6 +2,7 @@ const firebase = require('./firebase.config');
 const { version } = require('./package.json');
 
 const APP_ID = process.env.APP_ID ?? 'com.packstring.app';
+const BUILD_NUMBER = process.env.BUILD_NUMBER ?? '1';
 const NAVY = '#0C1424';
 
 // Left to their defaults, these libraries also ask for the camera, the microphone, always-on location and Face ID.
@@ -36,9 +37,10 @@ module.exports = {
     orientation: 'portrait',
     userInterfaceStyle: 'light',
     icon: './assets/icon.png',
-    ios: { bundleIdentifier: APP_ID, googleServicesFile: firebase.files.ios },
+    ios: { bundleIdentifier: APP_ID, buildNumber: BUILD_NUMBER, googleServicesFile: firebase.files.ios },
     android: {
         package: APP_ID,
+        versionCode: Number(BUILD_NUMBER),
         googleServicesFile: firebase.files.android,
         adaptiveIcon: {
             foregroundImage: './assets/adaptive-foreground.png',
