@@ -27,7 +27,12 @@ const permissionPlugins = [
     ['expo-secure-store', { faceIDPermission: false }],
 ];
 
-const firebasePlugins = ['@react-native-firebase/app', '@react-native-firebase/crashlytics'];
+const firebasePlugins = [
+    '@react-native-firebase/app',
+    '@react-native-firebase/crashlytics',
+    // Firebase comes through Swift Package Manager, which needs dynamic frameworks.
+    ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
+];
 
 module.exports = {
     name: 'Packstring',
