@@ -1,5 +1,83 @@
-import { Screen } from '../../components';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export default function Booking() {
-    return <Screen title="Booking" />;
+import { useCancelBooking } from '../../api/bookings';
+import { listingOf, useProvider } from '../../api/storefront';
+import { EmptyState, Screen } from '../../components';
+import { DraftForm } from '../../components/booking/DraftForm';
+import { PayBar } from '../../components/booking/PayBar';
+import { PaymentSheet } from '../../components/payment';
+import { ProviderState } from '../../components/profile';
+import { useCheckout } from '../../hooks/useCheckout';
+import { useDraft } from '../../hooks/useDraft';
+import { useCalendarWatch } from '../../hooks/useSocket';
+import { changeDraft, clearDraft } from '../../stores/drafts';
+import { useUser } from '../../stores/session';
+
+export default function Booking({ navigation, route }) {
+    const { t } = useTranslation('hunter');
+    const { providerId, serviceId } = route.params;
+    const query = useProvider(providerId);
+    const { listing, isOwn } = listingOf(query, useUser());
+    const draft = useDraft(isOwn ? undefined : listing);
+    const [isPicking, setPicking] = useState(false);
+    if (draft?.slots.length === 0 && !isPicking) setPicking(true);
+    useCalendarWatch(draft && providerId);
+    useEffect(() => {
+        if (serviceId) changeDraft(providerId, { serviceId });
+    }, [providerId, serviceId]);
+
+    const releasing = useCancelBooking();
+    const checkout = useCheckout({
+        onHeld({ id }) {
+            // Other dates were chosen, so those held before go back on sale.
+            const before = draft?.hold;
+            const isLeftOver = before?.status === 'held' && before.id !== id && !before.paymentState;
+            if (isLeftOver) releasing.mutate({ bookingId: before.id, holdOnly: true });
+            changeDraft(providerId, { holdId: id });
+        },
+        onPaid({ id }) {
+            navigation.replace('BookingDetail', { bookingId: id });
+            clearDraft(providerId);
+        },
+    });
+
+    function chooseAgain() {
+        draft?.dropLostSlots();
+        setPicking(true);
+    }
+
+    const toProfile = {
+        label: t('booking.toProfile'),
+        onPress: () => navigation.popTo('ProviderProfile', { providerId }),
+    };
+    const whyNot = isOwn ? 'own' : listing?.inAppBooking ? 'noServices' : 'website';
+    return (
+        <Screen
+            compact
+            title={t('booking.title')}
+            footer={
+                draft && (
+                    <PayBar draft={draft} timeZone={listing.timeZone} checkout={checkout} onChooseAgain={chooseAgain} />
+                )
+            }
+        >
+            <ProviderState query={query}>
+                {(provider) =>
+                    draft ? (
+                        <DraftForm provider={provider} draft={draft} isPicking={isPicking} onPicking={setPicking} />
+                    ) : (
+                        <EmptyState
+                            icon="calendar-clear-outline"
+                            title={t(`booking.unavailable.${whyNot}`)}
+                            action={toProfile}
+                        />
+                    )
+                }
+            </ProviderState>
+            {checkout.isOpen && (
+                <PaymentSheet checkout={checkout} providerId={providerId} onChooseAgain={chooseAgain} />
+            )}
+        </Screen>
+    );
 }

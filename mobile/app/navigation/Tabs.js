@@ -3,6 +3,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { guardScreen } from '../../components/CrashBoundary';
 import { useInboxBadge } from '../../hooks/useInboxBadge';
 import { usePush } from '../../hooks/usePush';
+import { useSavedBookings } from '../../hooks/useSavedBookings';
 import { useIsPro } from '../../stores/session';
 import { TABS } from './screens';
 import { TabBar } from './TabBar';
@@ -14,6 +15,7 @@ export function Tabs() {
     const isPro = useIsPro();
     const unread = useInboxBadge();
     usePush();
+    useSavedBookings();
     return (
         <Tab.Navigator
             tabBar={(props) => <TabBar {...props} />}

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+
+import { useBookingStatus } from '../../hooks/useBookingStatus';
+import { Card, Row, Stack, Text, Touchable } from '..';
+import { Counterpart } from './Counterpart';
+import { StatusBadge } from './StatusBadge';
+
+/** The status, the reference and whom the booking is with. `onOpenProfile` makes the last a link. */
+export function BookingHeader({ booking, onOpenProfile }) {
+    const { t } = useTranslation('hunter');
+    const { status } = useBookingStatus(booking);
+    const counterpart = <Counterpart booking={booking} chevron={Boolean(onOpenProfile)} />;
+    return (
+        <Card>
+            <Row spread wrap align="flex-start">
+                <Stack gap="none">
+                    <Text variant="label" color="secondary">
+                        {t('detail.reference')}
+                    </Text>
+                    <Text variant="figure" selectable>
+                        {booking.reference}
+                    </Text>
+                </Stack>
+                <StatusBadge status={status} />
+            </Row>
+            {onOpenProfile ? (
+                <Touchable role="link" onPress={onOpenProfile}>
+                    {counterpart}
+                </Touchable>
+            ) : (
+                counterpart
+            )}
+        </Card>
+    );
+}

@@ -1,0 +1,64 @@
+import { refundDeadlineFor } from '@packstring/rules/bookingStates';
+import { useTranslation } from 'react-i18next';
+
+import { formatDuration, formatRate } from '../../utils/format';
+import { Button, Card, Input, Section, Text } from '..';
+import { Field } from '../form';
+import { Inclusions } from '../profile';
+import { ChosenSlots, DraftCalendar, PartyStepper, ServicePills } from '../slots';
+import { BookingReceipt } from './BookingReceipt';
+import { Counterpart } from './Counterpart';
+import { Policy } from './Policy';
+
+/** Everything that goes into an order, then its price and its policy. The calendar shows while `isPicking`. */
+export function DraftForm({ provider, draft, isPicking, onPicking }) {
+    const { t } = useTranslation('hunter');
+    const { service, slots, problems } = draft;
+    const { id: providerId, businessName, photos, timeZone } = provider;
+    const preview = { ...draft, serviceTitle: service.title, priceUnit: service.priceUnit };
+    const calendarSwitch = slots.length > 0 && (
+        <Button
+            label={t(isPicking ? 'booking.hideCalendar' : 'booking.changeDates')}
+            variant="link"
+            aria-expanded={isPicking}
+            onPress={() => onPicking(!isPicking)}
+        />
+    );
+    return (
+        <>
+            <Card>
+                <Counterpart booking={{ providerId, businessName, photoUrl: photos[0], serviceTitle: service.title }} />
+                <Text variant="strong" color="primary">
+                    {formatRate(service.priceCents, service.priceUnit)} · {formatDuration(service.durationHours)}
+                </Text>
+                <Inclusions service={service} />
+            </Card>
+            <ServicePills services={provider.services} draft={draft} />
+            <PartyStepper draft={draft} />
+            <Section title={t('booking.dates')} icon="calendar-outline" action={calendarSwitch}>
+                {isPicking && <DraftCalendar draft={draft} timeZone={timeZone} />}
+                {slots.length > 0 && (
+                    <Field error={problems.slotIds}>
+                        <ChosenSlots draft={draft} timeZone={timeZone} />
+                    </Field>
+                )}
+            </Section>
+            <Field label={t('booking.notes')} optional error={problems.notes}>
+                <Input
+                    multiline
+                    label={t('booking.notes')}
+                    placeholder={t('booking.notesHint')}
+                    invalid={Boolean(problems.notes)}
+                    value={draft.notes}
+                    onChangeText={(notes) => draft.change({ notes })}
+                />
+            </Field>
+            {slots.length > 0 && (
+                <>
+                    <BookingReceipt booking={preview} />
+                    <Policy refundDeadline={refundDeadlineFor(draft.lines[0].start)} timeZone={timeZone} />
+                </>
+            )}
+        </>
+    );
+}

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+
+import { formatCategories } from '../../utils/format';
+import { Badge, Card, InfoRow, PlanBadge, Rating, Row, Stack, Text } from '..';
+
+/** Where the provider works, and the licence that they state. */
+export function ProviderFacts({ provider: { baseLabel, serviceRadiusMiles, licenceNumber } }) {
+    const { t } = useTranslation('hunter');
+    const radius = t('units.miles', { count: serviceRadiusMiles });
+    return (
+        <Stack gap="sm">
+            {baseLabel ? <InfoRow icon="location-outline" text={t('profile.basedNear', { place: baseLabel })} /> : null}
+            <InfoRow
+                icon="navigate-outline"
+                text={t(serviceRadiusMiles > 0 ? 'profile.serviceArea' : 'profile.atBase', { radius })}
+            />
+            {licenceNumber ? (
+                <InfoRow icon="document-text-outline" text={t('profile.licence', { number: licenceNumber })} />
+            ) : null}
+        </Stack>
+    );
+}
+
+/** Who the provider is. Children, such as the Message button, go last. */
+export function IdentityCard({ provider, children }) {
+    const { t } = useTranslation('hunter');
+    return (
+        <Card>
+            <Stack gap="xs">
+                <Text variant="stepTitle" heading>
+                    {provider.businessName}
+                </Text>
+                <Text color="secondary">{formatCategories(provider.categories)}</Text>
+            </Stack>
+            <Row wrap>
+                <Rating value={provider.ratingAvg} count={provider.ratingCount} />
+                <PlanBadge plan={provider.plan} />
+                {provider.isSample && <Badge label={t('profile.sample')} />}
+            </Row>
+            <ProviderFacts provider={provider} />
+            {children}
+        </Card>
+    );
+}

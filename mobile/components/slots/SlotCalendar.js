@@ -1,0 +1,100 @@
+import { MINUTE } from '@packstring/rules/durations';
+import { LIMITS } from '@packstring/rules/limits';
+import { toLocalDate } from '@packstring/rules/localTime';
+import { placesPerSlot } from '@packstring/rules/pricing';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useHolds } from '../../api/bookings';
+import { useFirstOpening, useMonthOfSlots } from '../../api/storefront';
+import { useJudgedSlots } from '../../hooks/useJudgedSlots';
+import { useServerNow } from '../../hooks/useServerNow';
+import { addMonths } from '../../utils/calendarDates';
+import { layOutDays } from '../../utils/slotDays';
+import { InfoRow, QueryState, Skeleton } from '..';
+import { CalendarLegend, MonthCalendar } from '../calendar';
+import { DaySlots } from './DaySlots';
+import { NextOpening } from './NextOpening';
+import { styles } from './styles/SlotCalendar.styles';
+import { ZoneNote } from './ZoneNote';
+
+function Months({ service, timeZone, quantity, chosen, onToggle, opensOn }) {
+    const { t } = useTranslation('hunter');
+    const today = toLocalDate(useServerNow(MINUTE), timeZone);
+    const thisMonth = today.slice(0, 7);
+    const [month, setMonth] = useState(opensOn > today ? opensOn.slice(0, 7) : thisMonth);
+    const [tappedDate, setTappedDate] = useState(null);
+    const query = useMonthOfSlots(service, month);
+    const slots = useJudgedSlots(query.data ?? [], service, quantity);
+    const days = layOutDays({ slots, chosenIds: chosen.map(({ id }) => id), service, timeZone });
+    const listed = tappedDate?.startsWith(month) ? days.on(tappedDate) : [];
+    const showsList = listed.length > 1;
+
+    function pressDay(date) {
+        const options = days.optionsOn(date);
+        setTappedDate(date);
+        if (options.length === 1) onToggle(options[0]);
+    }
+
+    function describeDay(date) {
+        const day = days.describe(date);
+        return day && { ...day, outlined: showsList && date === tappedDate && !day.selected };
+    }
+
+    const legend = [
+        { label: t('legend.open'), tone: 'good' },
+        { label: t('legend.chosen'), selected: true, icon: 'checkmark' },
+        slots.some(({ barrier }) => barrier === 'too_small') && { label: t('legend.tooSmall'), tone: 'waiting' },
+        { label: t('legend.full'), tone: 'neutral' },
+    ];
+    return (
+        <>
+            <MonthCalendar
+                month={month}
+                onMonthChange={setMonth}
+                minMonth={thisMonth}
+                maxMonth={addMonths(thisMonth, 12 * LIMITS.yearsAhead)}
+                today={today}
+                loading={query.isLoading}
+                describeDay={describeDay}
+                onDayPress={pressDay}
+            >
+                {showsList ? (
+                    <DaySlots
+                        date={tappedDate}
+                        slots={listed}
+                        service={service}
+                        timeZone={timeZone}
+                        onToggle={onToggle}
+                    />
+                ) : (
+                    <CalendarLegend items={legend.filter(Boolean)} />
+                )}
+            </MonthCalendar>
+            <QueryState query={query} skeleton={null}>
+                {() =>
+                    slots.every(({ barrier }) => barrier) && (
+                        <NextOpening service={service} quantity={quantity} month={month} onGo={setMonth} />
+                    )
+                }
+            </QueryState>
+            {service.priceUnit === 'day' && <InfoRow icon="add-circle-outline" text={t('slots.tapEachDay')} />}
+            <ZoneNote timeZone={timeZone} month={month} />
+        </>
+    );
+}
+
+/**
+ * A service's slots by month, opening on the first month with room for `quantity`. `chosen` lists slots, and a tap
+ * calls `onToggle(slot)`. Give it the service's id as its key.
+ */
+export function SlotCalendar(props) {
+    const { service, quantity, chosen } = props;
+    const [places] = useState(placesPerSlot(service.priceUnit, quantity));
+    const opening = useFirstOpening(service, { places });
+    const ownHold = useHolds().find(({ serviceId }) => serviceId === service.id);
+    const opensOn = (chosen[0] ?? ownHold)?.startLocal ?? opening.data;
+    const [isWaiting, setWaiting] = useState(true);
+    if (isWaiting && (opensOn || !opening.isLoading)) setWaiting(false);
+    return isWaiting ? <Skeleton height={420} style={styles.skeleton} /> : <Months {...props} opensOn={opensOn} />;
+}

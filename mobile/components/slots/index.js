@@ -1,0 +1,3 @@
+export { ChosenSlots } from './ChosenSlots';
+export { DraftCalendar, LostSlotNote, PartyStepper, ServicePills } from './DraftControls';
+export { SlotCalendar } from './SlotCalendar';
