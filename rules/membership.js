@@ -53,6 +53,8 @@ export function dueAt(membership) {
     return new Date(Math.max(Math.min(nextTry, endsAt(membership) ?? Infinity), membership.sendingUntil ?? 0));
 }
 
+export const isDue = (membership, now) => membership.status !== 'canceled' && dueAt(membership) <= now;
+
 /** A charge is `{ kind, plan, monthlyCents, amountCents }`, where `kind` is `start`, `upgrade` or `renewal`. */
 export function monthCharge(kind, plan, plans) {
     const { monthlyCents } = configOf(plans, plan);

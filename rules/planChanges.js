@@ -1,6 +1,6 @@
 // What a provider's request does to a membership. A decision is `{ kind, membership, charge? }`: the membership from
 // now on, and a charge that changes it further only if it succeeds.
-import { afterPayment, ended, isOwing, monthCharge, unlessAwaited } from './membership.js';
+import { afterPayment, asOf, ended, isDue, isOwing, monthCharge, unlessAwaited } from './membership.js';
 import { isUpgrade, upgradeCents } from './plans.js';
 import { conflict } from './refusal.js';
 
@@ -54,6 +54,13 @@ export function decideCancel(membership, _, { now }) {
         return { kind: 'end', membership: ended(membership) };
     }
     return { kind: 'cancel', membership: { ...carryingOn(membership), isEnding: true } };
+}
+
+/** What the server does unasked. */
+export function decideRenewal(stored, { plans, now }) {
+    const membership = asOf(stored, now);
+    if (!isDue(membership, now)) return { kind: 'none', membership };
+    return charging('renewal', membership, monthCharge('renewal', membership.plan, plans));
 }
 
 export const DECISIONS = { subscribe: decideSubscribe, change: decideChange, cancel: decideCancel };

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card, NoticeBox } from '..';
+import { NoticeBox } from '..';
 import { useOwnProfile } from '../../api/providers';
 import { openScreen } from '../../app/navigation/navigationRef';
 import { PayoutSetup } from '../business/PayoutSetup';
@@ -12,11 +12,7 @@ export function NextSteps({ status }) {
     if (status.subscriptionStatus === 'canceled' || status.plan === 'gold') return null;
     return (
         <>
-            {profile?.payoutReady === false && (
-                <Card edge="selling">
-                    <PayoutSetup />
-                </Card>
-            )}
+            {profile?.payoutReady === false && <PayoutSetup />}
             {status.slotsToReview > 0 && (
                 <NoticeBox
                     tone="selling"

@@ -1,7 +1,7 @@
 import { afterNonPayment, afterPayment, asOf } from '@packstring/rules/membership';
 
 import { markChargeSucceeded, oweRefund, sendRefund } from '../payments/index.js';
-import { saveMembership } from './save.js';
+import { saveAccounts } from './save.js';
 import { lockAccounts } from './store.js';
 
 const awaits = (membership, charge) => membership.awaited?.chargeId === charge.id;
@@ -42,14 +42,13 @@ export async function recordAnswers(ctx, answered) {
             tx,
             answered.map(({ charge }) => charge.providerId),
         );
-        for (const result of answered) {
-            const { providerId } = result.charge;
-            const account = accounts.find(({ provider }) => provider.id === providerId);
-            const next = await membershipAfter(ctx, tx, account, result);
-            await saveMembership(ctx, tx, account, next);
-            account.membership = next;
-            // The history changes even when the plan does not.
-            tx.afterCommit(() => ctx.live.changed('billing', { providerId }));
+        for (const account of accounts) {
+            const { provider } = account;
+            account.next = account.membership;
+            for (const result of answered.filter(({ charge }) => charge.providerId === provider.id)) {
+                account.next = await membershipAfter(ctx, tx, { provider, membership: account.next }, result);
+            }
         }
+        await saveAccounts(ctx, tx, accounts);
     });
 }

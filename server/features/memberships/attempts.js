@@ -1,9 +1,11 @@
+import { randomUUID } from 'node:crypto';
+
 import { after, DAY, MINUTE } from '@packstring/rules/durations';
 import pMap from 'p-map';
 
 import { firstCheckAt, GATEWAY_CONCURRENCY, lookUpCharge, sendCharge } from '../payments/index.js';
 import { recordAnswers } from './answers.js';
-import { saveMembership } from './save.js';
+import { saveAccounts } from './save.js';
 import { readAccounts } from './store.js';
 
 // Longer than any call to the gateway. If the server dies while sending, the sweep takes over after this.
@@ -13,25 +15,40 @@ const RESEND_WINDOW = DAY - SENDING_TIME;
 
 const readCharges = (db, chargeIds) => db.rows('SELECT * FROM charges WHERE id = ANY ($1)', [chargeIds]);
 
-const insertCharge = (tx, provider, { amountCents, ...terms }, now) =>
-    tx.row(
+const insertCharges = (tx, charges, now) =>
+    tx.rows(
         `WITH charge AS (
-            INSERT INTO charges (payer_id, provider_id, amount_cents, terms, created_at, check_at)
-            VALUES ($1, $2, $3, $4, $5, $6) RETURNING *
+            INSERT INTO charges (id, payer_id, provider_id, amount_cents, terms, created_at, check_at)
+            SELECT *, $2::timestamptz, $3::timestamptz FROM jsonb_to_recordset($1)
+                AS wanted (id uuid, "payerId" uuid, "providerId" uuid, "amountCents" bigint, terms jsonb)
+            RETURNING *
          ), history AS (INSERT INTO plan_charges (charge_id, provider_id) SELECT id, provider_id FROM charge)
          SELECT * FROM charge`,
-        [provider.userId, provider.id, amountCents, terms, now, firstCheckAt(now)],
+        [JSON.stringify(charges), now, firstCheckAt(now)],
     );
 
-/** Records the attempt that a decision asks for, and gives its row of `charges`, to be sent after the commit. */
-export async function beginAttempt(ctx, tx, account, { membership, charge: wanted }) {
+/** Stores each locked account's `decision`, and gives the rows of `charges` that must be sent after the commit. */
+export async function recordDecisions(ctx, tx, accounts) {
     const now = ctx.clock.now();
-    const [earlier] = wanted.chargeId ? await readCharges(tx, [wanted.chargeId]) : [];
-    const charge =
-        earlier && earlier.state !== 'refused' ? earlier : await insertCharge(tx, account.provider, wanted, now);
-    const awaited = { ...wanted, chargeId: charge.id };
-    await saveMembership(ctx, tx, account, { ...membership, awaited, sendingUntil: after(now, SENDING_TIME) });
-    return charge;
+    const earlierIds = accounts.flatMap(({ decision }) => decision.charge?.chargeId ?? []);
+    const earlier = earlierIds.length > 0 ? await readCharges(tx, earlierIds) : [];
+    const resumed = earlier.filter(({ state }) => state !== 'refused');
+    const fresh = [];
+
+    function membershipAfter({ provider, decision: { membership, charge } }) {
+        if (!charge) return membership;
+        const { chargeId: earlierId, amountCents, ...terms } = charge;
+        const id = resumed.some((open) => open.id === earlierId) ? earlierId : randomUUID();
+        if (id !== earlierId) fresh.push({ id, payerId: provider.userId, providerId: provider.id, amountCents, terms });
+        return { ...membership, awaited: { ...charge, chargeId: id }, sendingUntil: after(now, SENDING_TIME) };
+    }
+
+    await saveAccounts(
+        ctx,
+        tx,
+        accounts.map((account) => ({ ...account, next: membershipAfter(account) })),
+    );
+    return fresh.length > 0 ? [...resumed, ...(await insertCharges(tx, fresh, now))] : resumed;
 }
 
 async function askGateway(ctx, charge) {

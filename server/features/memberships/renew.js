@@ -1,33 +1,20 @@
-import { asOf, dueAt, isOwing, monthCharge, unlessAwaited } from '@packstring/rules/membership';
+import { isDue } from '@packstring/rules/membership';
+import { decideRenewal } from '@packstring/rules/planChanges';
 
 import { claimDueCharges } from '../payments/index.js';
-import { beginAttempt, collect, reconcile, reconcileAwaited } from './attempts.js';
-import { saveMembership } from './save.js';
-import { listPlans, lockAccounts, readAccounts, writeMembership } from './store.js';
-
-function isDue(membership, now) {
-    const due = dueAt(membership);
-    return due !== null && due <= now;
-}
+import { collect, reconcile, reconcileAwaited, recordDecisions } from './attempts.js';
+import { listPlans, lockAccounts, readAccounts } from './store.js';
 
 /** One step for each of these providers that is due: its plan ends, or one period is charged. */
 async function renew(ctx, providerIds) {
-    const charges = [];
-    await ctx.db.transaction(async (tx) => {
-        const plans = await listPlans(tx);
-        for (const account of await lockAccounts(tx, providerIds)) {
-            const now = ctx.clock.now();
-            const membership = asOf(account.membership, now);
-            if (!isDue(account.membership, now)) {
-                // A request got here first. Writing the row gives back the sweep's claim on it.
-                await writeMembership(tx, account.provider.id, account.membership);
-            } else if (isOwing(membership, now)) {
-                const charge = unlessAwaited(membership, monthCharge('renewal', membership.plan, plans));
-                charges.push(await beginAttempt(ctx, tx, account, { membership, charge }));
-            } else {
-                await saveMembership(ctx, tx, account, membership);
-            }
-        }
+    const charges = await ctx.db.transaction(async (tx) => {
+        const accounts = await lockAccounts(tx, providerIds);
+        const terms = { plans: await listPlans(tx), now: ctx.clock.now() };
+        return recordDecisions(
+            ctx,
+            tx,
+            accounts.map((account) => ({ ...account, decision: decideRenewal(account.membership, terms) })),
+        );
     });
     await collect(ctx, charges);
 }

@@ -4,9 +4,9 @@ import { decideCancel, decideChange, decideSubscribe } from '@packstring/rules/p
 import { conflict, forbidden } from '@packstring/rules/refusal';
 
 import { ownProvider } from '../providers/index.js';
-import { beginAttempt, collect } from './attempts.js';
+import { collect, recordDecisions } from './attempts.js';
 import { catchUp } from './renew.js';
-import { saveMembership } from './save.js';
+import { saveAccounts } from './save.js';
 import { listPlans, lockAccounts } from './store.js';
 
 export function billedProvider(db, user) {
@@ -34,17 +34,15 @@ const planRequest =
     async (ctx, user, input = {}) => {
         const { id: providerId } = await billedProvider(ctx.db, user);
         await catchUp(ctx, providerId);
-        const charge = await ctx.db.transaction(async (tx) => {
+        const charges = await ctx.db.transaction(async (tx) => {
             const [account] = await lockAccounts(tx, [providerId]);
             const now = ctx.clock.now();
             const decision = decide(asOf(account.membership, now), input, { plans: await listPlans(tx), now });
             checkDecision(account, decision, input, now);
-            if (decision.charge) return beginAttempt(ctx, tx, account, decision);
-            await saveMembership(ctx, tx, account, decision.membership);
-            return null;
+            return recordDecisions(ctx, tx, [{ ...account, decision }]);
         });
-        if (!charge) return { outcome: 'success' };
-        const [{ outcome, reason }] = await collect(ctx, [charge]);
+        if (charges.length === 0) return { outcome: 'success' };
+        const [{ outcome, reason }] = await collect(ctx, charges);
         return { outcome, reason };
     };
 
@@ -55,5 +53,5 @@ export const cancelPlan = planRequest(decideCancel);
 /** Ends a plan at once, inside the caller's transaction. A charge still under way is refunded if it succeeds. */
 export async function endPlanNow(ctx, tx, providerId) {
     const [account] = await lockAccounts(tx, [providerId]);
-    await saveMembership(ctx, tx, account, ended(account.membership));
+    await saveAccounts(ctx, tx, [{ ...account, next: ended(account.membership) }]);
 }

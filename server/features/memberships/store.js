@@ -22,28 +22,29 @@ export async function lockAccounts(tx, providerIds) {
     return readAccounts(tx, providerIds);
 }
 
-const COLUMNS = [
-    'anchorAt',
-    'periodStart',
-    'periodEnd',
-    'highestCents',
-    'nextPlan',
-    'isEnding',
-    'pastDueSince',
-    'retryAt',
-    'awaited',
-    'sendingUntil',
-];
+const toRow = ({ provider, membership }) => ({
+    provider_id: provider.id,
+    anchor_at: membership.anchorAt,
+    period_start: membership.periodStart,
+    period_end: membership.periodEnd,
+    highest_cents: membership.highestCents,
+    next_plan: membership.nextPlan,
+    is_ending: membership.isEnding,
+    past_due_since: membership.pastDueSince,
+    retry_at: membership.retryAt,
+    awaited: membership.awaited,
+    sending_until: membership.sendingUntil,
+    due_at: dueAt(membership),
+});
 
-export const writeMembership = (tx, providerId, membership) =>
+export const writeMemberships = (tx, accounts) =>
     tx.rows(
-        `INSERT INTO memberships (provider_id, due_at, anchor_at, period_start, period_end, highest_cents, next_plan,
-            is_ending, past_due_since, retry_at, awaited, sending_until)
-         VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12)
-         ON CONFLICT (provider_id) DO UPDATE SET due_at = $2, anchor_at = $3, period_start = $4, period_end = $5,
-            highest_cents = $6, next_plan = $7, is_ending = $8, past_due_since = $9, retry_at = $10, awaited = $11,
-            sending_until = $12`,
-        [providerId, dueAt(membership), ...COLUMNS.map((column) => membership[column])],
+        `INSERT INTO memberships SELECT * FROM jsonb_populate_recordset(NULL::memberships, $1)
+         ON CONFLICT (provider_id) DO UPDATE SET anchor_at = excluded.anchor_at, period_start = excluded.period_start,
+            period_end = excluded.period_end, highest_cents = excluded.highest_cents, next_plan = excluded.next_plan,
+            is_ending = excluded.is_ending, past_due_since = excluded.past_due_since, retry_at = excluded.retry_at,
+            awaited = excluded.awaited, sending_until = excluded.sending_until, due_at = excluded.due_at`,
+        [JSON.stringify(accounts.map(toRow))],
     );
 
 /** The part of a membership that lives on the provider's row. */
