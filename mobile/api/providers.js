@@ -50,3 +50,10 @@ export const useSaveService = () =>
     );
 
 export const useDeleteService = () => useServiceMutation((id) => api.delete(`/pro/services/${id}`));
+
+/** A Gold profile's views and website taps. With no `year`, this one's. */
+export const useInsights = (year) =>
+    useQuery({
+        queryKey: ['profile', 'insights', year],
+        queryFn: () => api.get('/pro/insights', { params: { year } }),
+    });

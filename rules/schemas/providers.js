@@ -54,6 +54,8 @@ export const profile = z.object({
 
 export const profileChanges = profile.partial();
 
+export const requiredWebsite = z.object({ websiteUrl: websiteUrl.refine(Boolean, 'Enter your website’s address.') });
+
 export const pointQuery = z.object({
     lat: z.coerce.number().pipe(degrees(90)),
     lng: z.coerce.number().pipe(degrees(180)),

@@ -2,11 +2,19 @@ import { invalid, signedOut } from '@packstring/rules/refusal';
 
 import { rooms } from '../../http/live.js';
 import { assertOwnPhotos, setProfilePhotos } from '../photos/index.js';
+import { labelNear } from '../places/index.js';
 import { lockOwnProvider } from './lookup.js';
 import { timeZoneAt } from './timeZone.js';
 import { ownProfileView } from './views.js';
 
 const photosOf = ({ photos, showcase }) => [...photos, showcase.coverUrl, showcase.logoUrl].filter(Boolean);
+
+/** Hunters see the label, so it comes from the rounded base, as all else that they see does. */
+function labelOf(before, { baseLat, baseLng, baseLabel }) {
+    const hasMoved = baseLat !== before.baseLat || baseLng !== before.baseLng;
+    if (baseLabel && (!hasMoved || baseLabel !== before.baseLabel)) return baseLabel;
+    return labelNear({ lat: Number(baseLat.toFixed(2)), lng: Number(baseLng.toFixed(2)) });
+}
 
 /** Writes `changes` over a locked row, and gives the owner's view of the result. */
 export async function writeProfile(ctx, tx, provider, changes) {
@@ -28,7 +36,7 @@ export async function writeProfile(ctx, tx, provider, changes) {
             next.categories,
             next.baseLat,
             next.baseLng,
-            next.baseLabel,
+            await labelOf(provider, next),
             next.serviceRadiusMiles,
             next.timeZone,
             next.bio,

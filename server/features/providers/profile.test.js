@@ -77,6 +77,14 @@ test('the time zone comes from the base when none is given', async () => {
     assert.deepEqual(await pro.get('/pro/time-zone?lat=33.45&lng=-112.07'), { timeZone: 'America/Phoenix' });
 });
 
+test('the base is named after its town, anew when it moves', async () => {
+    const pro = await newcomer();
+    assert.equal((await pro.put('/pro/profile', BASICS)).baseLabel, 'Meeker, CO');
+    await pro.patch('/pro/profile', { baseLabel: 'White River valley' });
+    assert.equal((await pro.put('/pro/profile', BASICS)).baseLabel, 'White River valley');
+    assert.equal((await pro.patch('/pro/profile', { baseLat: 44.5263, baseLng: -109.0565 })).baseLabel, 'Cody, WY');
+});
+
 test('bad input names its field', async () => {
     const pro = await newcomer();
     const faults = {

@@ -1,0 +1,4 @@
+export { ServiceCard } from './ServiceCard';
+export { ServiceFields } from './ServiceFields';
+export { ServiceSheet } from './ServiceSheet';
+export { useServiceForm } from './useServiceForm';
