@@ -1,0 +1,2 @@
+export { AreaMap } from './AreaMap';
+export { frameAround, frameOf, HOME_FRAME, markerKey, milesAcross } from './frames';

@@ -1,0 +1,29 @@
+import { StyleSheet } from 'react-native';
+
+import { colors, radius, shadows, space } from '../../../constants/theme';
+import { paint } from '../paint';
+
+export const styles = StyleSheet.create({
+    ground: { position: 'absolute', inset: 0, justifyContent: 'center', backgroundColor: paint.land },
+    zoom: {
+        position: 'absolute',
+        top: space.md,
+        right: space.md,
+        borderRadius: radius.round,
+        backgroundColor: colors.card,
+        ...shadows.floating,
+    },
+    credit: {
+        position: 'absolute',
+        right: space.sm,
+        bottom: 2,
+        fontSize: 10,
+        fontWeight: '400',
+        pointerEvents: 'none',
+    },
+    name: { whiteSpace: 'nowrap', fontWeight: '500', textShadow: `0 0 3px ${paint.land}, 0 0 3px ${paint.land}` },
+    forestName: { fontStyle: 'italic' },
+    // The name hangs under its dot, and the dot marks the town.
+    town: { alignItems: 'center', paddingTop: 16 },
+    townDot: { width: 5, height: 5, borderRadius: radius.round, backgroundColor: colors.muted },
+});

@@ -1,0 +1,1 @@
+export { PlacePicker } from './PlacePicker';
