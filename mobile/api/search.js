@@ -1,0 +1,30 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { usePagedQuery } from '../hooks/usePagedQuery';
+import { api } from './client';
+import { FLEETING } from './places';
+
+const paramsOf = ({ place, radius, categories }) => ({
+    ...(place && { lat: place.lat, lng: place.lng, radius }),
+    ...(categories.length > 0 && { category: [...categories].sort().join() }),
+});
+
+function useCards(params, options) {
+    return usePagedQuery({ queryKey: ['profile', 'search', params], path: '/providers', params, ...options });
+}
+
+export const useProviderSearch = (search, options) => useCards(paramsOf(search), options);
+
+/** The matches whose base is at this pin of the map. */
+export const useProvidersAtPin = (search, { lat, lng }) =>
+    useCards({ ...paramsOf(search), pinLat: lat, pinLng: lng }, { meta: FLEETING.meta });
+
+export function useMarkers(search, view) {
+    const params = { ...paramsOf(search), ...view };
+    return useQuery({
+        ...FLEETING,
+        queryKey: ['profile', 'markers', params],
+        queryFn: ({ signal }) => api.get('/providers/map', { params, signal }).then(({ items }) => items),
+        enabled: Boolean(view),
+    });
+}

@@ -1,0 +1,59 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Row } from '../Layout';
+import { NoticeBox } from '../NoticeBox';
+import { PagedList } from '../PagedList';
+import { SkeletonCards } from '../Skeleton';
+import { Text } from '../Text';
+import { Destinations } from './Destinations';
+import { Filters } from './Filters';
+import { NoResults } from './NoResults';
+import { ProviderCard } from './ProviderCard';
+import { styles } from './styles/Results.styles';
+
+export function ResultList({ search, results: { query, shown, isStandingIn }, onOpen }) {
+    const { t } = useTranslation('explore');
+    const list = useRef(null);
+    const total = query.data?.total;
+    useScrollToTop(list);
+    useEffect(() => {
+        list.current?.scrollToOffset({ offset: 0, animated: false });
+    }, [search.place]);
+
+    const header = (
+        <>
+            <Filters />
+            {!search.place && search.categories.length === 0 && !isStandingIn && <Destinations />}
+            {isStandingIn && (
+                <NoticeBox
+                    tone="waiting"
+                    icon="cloud-offline"
+                    message={t('results.standingIn', { place: shown.place?.label ?? t('results.allAreas') })}
+                />
+            )}
+            {total > 0 && (
+                <Row spread wrap align="baseline">
+                    <Text variant="title" heading aria-live="polite">
+                        {t('results.count', { count: total, total: total.toLocaleString('en-US') })}
+                    </Text>
+                    <Text variant="small" color="muted">
+                        {t(shown.place ? 'results.nearestFirst' : 'results.bestFirst')}
+                    </Text>
+                </Row>
+            )}
+        </>
+    );
+    return (
+        <PagedList
+            ref={list}
+            query={query}
+            header={header}
+            empty={<NoResults search={shown} />}
+            skeleton={<SkeletonCards photo />}
+            contentContainerStyle={styles.list}
+            renderItem={({ item }) => <ProviderCard provider={item} onPress={() => onOpen(item)} />}
+        />
+    );
+}

@@ -1,0 +1,102 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useMarkers } from '../../api/search';
+import { useOnline } from '../../hooks/useOnline';
+import { AreaMap, frameAround, frameOf, HOME_FRAME, markerKey } from '../map';
+import { NoticeBox } from '../NoticeBox';
+import { useReportAge } from '../OfflineStrip';
+import { Text } from '../Text';
+import { Filters } from './Filters';
+import { noResultsTitle, widerSearch } from './NoResults';
+import { PinCards } from './PinCards';
+import { styles } from './styles/Results.styles';
+
+// Providers based outside the circle match too when they travel into it.
+const ROOM_AROUND_CIRCLE = 1.35;
+
+const baseOf = ({ baseLat, baseLng }) => ({ lat: baseLat, lng: baseLng });
+
+function frameForSearch({ place, radius, categories }, listed) {
+    if (place) return frameAround(place, radius * ROOM_AROUND_CIRCLE);
+    return categories.length > 0 && listed.length > 1 ? frameOf(listed.map(baseOf)) : HOME_FRAME;
+}
+
+const cornersOf = ({ south, west, north, east }) => [
+    { lat: south, lng: west },
+    { lat: north, lng: east },
+];
+
+/** With no signal, the pins are those of the saved list. */
+function pinsOf(listed) {
+    const pins = new Map();
+    for (const provider of listed) {
+        const { businessName, lowestRate } = provider;
+        const spot = `${provider.baseLat} ${provider.baseLng}`;
+        const count = (pins.get(spot)?.count ?? 0) + 1;
+        pins.set(spot, { ...baseOf(provider), count, ...(count === 1 && { businessName, lowestRate }) });
+    }
+    return [...pins.values()];
+}
+
+export function ResultMap({ results: { query, shown: search }, onOpen }) {
+    const { t } = useTranslation('explore');
+    const online = useOnline();
+    const [view, setView] = useState(null);
+    const markers = useMarkers(search, view);
+    const { items: listed = [], total } = query.data ?? {};
+    useReportAge(query);
+
+    // A new search closes the open pin and frames the map afresh, as do its results when there is no place to frame.
+    const subject = JSON.stringify([search, !search.place && total === undefined]);
+    const [{ frame, pin, ...framed }, setFocus] = useState({ subject, frame: frameForSearch(search, listed) });
+    if (framed.subject !== subject) setFocus({ subject, frame: frameForSearch(search, listed) });
+
+    const select = (marker) =>
+        setFocus(
+            marker?.bounds ? { subject, frame: frameOf(cornersOf(marker.bounds)) } : { subject, frame, pin: marker },
+        );
+
+    const failure = online && markers.error;
+    return (
+        <>
+            <View style={styles.mapFilters}>
+                <Filters />
+            </View>
+            <View style={styles.map}>
+                <AreaMap
+                    label={t('map.results')}
+                    frame={frame}
+                    circle={search.place && { ...search.place, miles: search.radius }}
+                    markers={online ? markers.data : pinsOf(listed)}
+                    selectedKey={pin && markerKey(pin)}
+                    onMarkerPress={select}
+                    onPress={() => select(undefined)}
+                    onViewChange={setView}
+                />
+                {total > 0 && (
+                    <Text variant="caption" color="white" aria-live="polite" style={styles.mapCount}>
+                        {t('results.count', { count: total, total: total.toLocaleString('en-US') })}
+                    </Text>
+                )}
+                {pin && <PinCards key={markerKey(pin)} search={search} pin={pin} listed={listed} onOpen={onOpen} />}
+                {total === 0 && (
+                    <NoticeBox
+                        message={noResultsTitle(t, search)}
+                        action={widerSearch(t, search)}
+                        style={styles.mapNotice}
+                    />
+                )}
+                {failure && (
+                    <NoticeBox
+                        tone="danger"
+                        message={failure.message}
+                        action={{ label: t('actions.retry'), onPress: markers.refetch }}
+                        style={styles.mapNotice}
+                    />
+                )}
+            </View>
+        </>
+    );
+}

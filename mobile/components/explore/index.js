@@ -1,0 +1,2 @@
+export { ResultList } from './ResultList';
+export { ResultMap } from './ResultMap';

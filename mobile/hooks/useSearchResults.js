@@ -1,0 +1,21 @@
+import { useEffect } from 'react';
+
+import { useProviderSearch } from '../api/search';
+import { useSearch } from '../stores/search';
+import { useOnline } from './useOnline';
+
+/** The results of the present search. With no signal and none saved, those of the last one that was answered. */
+export function useSearchResults() {
+    const { search, lastAnswered, restored } = useSearch();
+    const online = useOnline();
+    const wanted = useProviderSearch(search, { enabled: restored });
+    const saved = useProviderSearch(lastAnswered ?? search, { enabled: false });
+    const isAnswered = restored && wanted.data !== undefined;
+
+    useEffect(() => {
+        if (isAnswered) useSearch.setState({ lastAnswered: search });
+    }, [isAnswered, search]);
+
+    if (online || isAnswered || !saved.data) return { query: wanted, shown: search };
+    return { query: saved, shown: lastAnswered, isStandingIn: true };
+}
