@@ -10,20 +10,28 @@ import { ROOT } from './checkout.js';
 const npm = (cwd, ...args) =>
     execFileSync('npm', args, { cwd, encoding: 'utf8', stdio: ['ignore', 'pipe', 'inherit'] });
 
-/** PACKAGE_SOURCE checks another source than this checkout's tarball, such as a git URL. */
-function install() {
-    const project = tempFolder();
-    const pack = () => JSON.parse(npm(ROOT, 'pack', '--json', '--pack-destination', project))[0].filename;
-    const source = process.env.PACKAGE_SOURCE ?? path.join(project, pack());
-    writeFileSync(path.join(project, 'package.json'), '{}');
-    npm(project, 'install', '--prefer-offline', '--no-audit', '--no-fund', source);
-    return path.join(project, 'node_modules');
+const INSTALL = ['install', '--prefer-offline', '--no-audit', '--no-fund'];
+const folder = tempFolder();
+
+function installTarballGlobally() {
+    const [{ filename }] = JSON.parse(npm(ROOT, 'pack', '--json', '--pack-destination', folder));
+    npm(folder, ...INSTALL, '--global', '--prefix', folder, path.join(folder, filename));
+    return path.join(folder, 'lib/node_modules/packstring');
 }
 
-const modules = install();
+function installInProject(source) {
+    writeFileSync(path.join(folder, 'package.json'), '{}');
+    npm(folder, ...INSTALL, source);
+    return path.join(folder, 'node_modules/packstring');
+}
+
+// PACKAGE_SOURCE checks another source than this checkout's tarball, such as a git URL.
+const { PACKAGE_SOURCE } = process.env;
+const installed = PACKAGE_SOURCE ? installInProject(PACKAGE_SOURCE) : installTarballGlobally();
+const cli = path.join(folder, PACKAGE_SOURCE ? 'node_modules/.bin' : 'bin', 'packstring');
 
 test('the package holds no tests and no testing helpers', () => {
-    const files = readdirSync(path.join(modules, 'packstring'), { recursive: true });
+    const files = readdirSync(installed, { recursive: true });
     const ownFiles = files.filter((file) => !/^node_modules\/(?!@packstring)/.test(file));
     assert.deepEqual(
         ownFiles.filter((file) => /\.test\.js$|\btesting\b/.test(file)),
@@ -32,7 +40,7 @@ test('the package holds no tests and no testing helpers', () => {
 });
 
 test('the installed command serves the app and takes a booking', async (t) => {
-    const server = await startServe({ cli: path.join(modules, '.bin/packstring'), args: ['--sample-data'] });
+    const server = await startServe({ cli, args: ['--sample-data'] });
     t.after(server.stop);
 
     const page = String(await server.anyone.get('/'));
