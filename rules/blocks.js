@@ -2,15 +2,15 @@
 import { DAY } from './durations.js';
 import { LIMITS } from './limits.js';
 import { toInstant, toLocalDate } from './localTime.js';
-import { formatCents } from './money.js';
 import { invalid } from './refusal.js';
+import { priceProblem } from './services.js';
 
 // Read as UTC, local times have days of equal length, so plain arithmetic keeps the time of day.
 const onWallClock = (local) => Date.parse(`${local}Z`);
 const daysLater = (local, days) => new Date(onWallClock(local) + days * DAY).toISOString().slice(0, 16);
 
 /** Monday is 1 and Sunday is 7. */
-export const weekdayOf = (local) => new Date(local.slice(0, 10)).getUTCDay() || 7;
+const weekdayOf = (local) => new Date(local.slice(0, 10)).getUTCDay() || 7;
 
 /** Every block of a season in order, the skipped ones too. With neither weekdays nor a step, it repeats daily. */
 export function* occurrences({ startLocal, endLocal, repeat }) {
@@ -64,11 +64,9 @@ export function timeSeason(request, terms) {
     return blocks;
 }
 
-/** A flat rate is the whole subtotal, so one under the smallest booking could never be bought. */
 export function checkRate(priceUnit, rateCents) {
-    if (priceUnit === 'flat' && rateCents && rateCents < LIMITS.minSubtotalCents) {
-        throw invalid('rateCents', `A flat rate is at least ${formatCents(LIMITS.minSubtotalCents, { short: true })}.`);
-    }
+    const problem = rateCents && priceProblem({ priceUnit, priceCents: rateCents });
+    if (problem) throw invalid('rateCents', problem);
 }
 
 // Deleting a block with places sold elsewhere would put its guide or aircraft back on sale unnoticed.

@@ -4,6 +4,10 @@ import moment from 'moment';
 
 export const addMonths = (month, count) => moment.utc(month).add(count, 'months').format('YYYY-MM');
 
+export const formatMonth = (month) => moment.utc(month).format('MMMM YYYY');
+
+export const daysBetween = (from, to) => moment.utc(to, LOCAL_DATE).diff(moment.utc(from, LOCAL_DATE), 'days');
+
 export const monthRange = (month) => ({ from: `${month}-01`, to: moment.utc(month).endOf('month').format(LOCAL_DATE) });
 
 export function weekRange(date) {

@@ -6,9 +6,9 @@ import { cents, id, localDate, localTime, wholeNumber } from './fields.js';
 
 const MOST_DATES = LIMITS.yearsAhead * 366;
 
-export const capacity = wholeNumber(1, LIMITS.capacity);
-export const everyDays = wholeNumber(1, 365);
-export const weekdays = z.array(wholeNumber(1, 7), 'List weekdays from 1 to 7.').min(1, 'Choose a weekday.').max(7);
+const capacity = wholeNumber(1, LIMITS.capacity);
+const everyDays = wholeNumber(1, 365);
+const weekdays = z.array(wholeNumber(1, 7), 'List weekdays from 1 to 7.').min(1, 'Choose a weekday.').max(7);
 
 const repeat = z
     .object({
@@ -19,25 +19,24 @@ const repeat = z
     })
     .refine((rule) => !(rule.weekdays && rule.everyDays), 'Repeat by weekday or every few days, not both.');
 
+const times = { startLocal: localTime, endLocal: localTime };
+
+/** The part of a new season that decides its dates. */
+export const seasonDates = z.object({ ...times, repeat });
+
 export const newSlots = z.object({
     serviceId: id,
-    startLocal: localTime,
-    endLocal: localTime,
+    ...times,
     capacity,
     rateCents: cents.nullish(),
     repeat: repeat.nullish(),
 });
 
 /** A null rate returns the slot to its service's price. */
-export const slotChanges = z
-    .object({
-        startLocal: localTime,
-        endLocal: localTime,
-        capacity,
-        rateCents: cents.nullable(),
-        closed: z.boolean('Give true or false.'),
-        soldElsewhere: wholeNumber(0, LIMITS.capacity),
-    })
+export const blockEdit = z.object({ ...times, capacity, rateCents: cents.nullable() });
+
+export const slotChanges = blockEdit
+    .extend({ closed: z.boolean('Give true or false.'), soldElsewhere: wholeNumber(0, LIMITS.capacity) })
     .partial();
 
 const inOrder = [

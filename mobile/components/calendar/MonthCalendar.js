@@ -6,7 +6,7 @@ import { useWindowDimensions, View } from 'react-native';
 import Calendar from 'react-native-calendars/src/calendar';
 
 import { colors, layout, space } from '../../constants/theme';
-import { addMonths } from '../../utils/calendarDates';
+import { addMonths, formatMonth } from '../../utils/calendarDates';
 import { Card } from '../Card';
 import { Text } from '../Text';
 import { DayCell } from './DayCell';
@@ -66,7 +66,7 @@ export function MonthCalendar({ month, onMonthChange, minMonth, maxMonth, loadin
         <Card style={[styles.card, isNarrow && styles.narrowCard]}>
             <PeriodHeader
                 period="month"
-                title={moment.utc(month).format('MMMM YYYY')}
+                title={formatMonth(month)}
                 loading={loading}
                 isFirst={month <= minMonth}
                 isLast={month >= maxMonth}

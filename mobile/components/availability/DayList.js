@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useOwnOpenings, useWhoIsComing } from '../../api/calendar';
+import { formatDay } from '../../utils/format';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { NoticeBox } from '../NoticeBox';
+import { Section } from '../Section';
+import { Text } from '../Text';
+import { BlockCard } from './BlockCard';
+import { BlockSheet } from './BlockSheet';
+import { blocksOn } from './blockStates';
+
+function EmptyDay({ profile, date, serviceId, onDateChange }) {
+    const { t } = useTranslation('calendar');
+    const openings = useOwnOpenings(profile.id, date).data ?? [];
+    const next = openings.find((opening) => !serviceId || opening.serviceId === serviceId);
+    return (
+        <Card>
+            <Text color="secondary" center>
+                {t('day.empty')}
+            </Text>
+            {next && (
+                <Button
+                    variant="link"
+                    label={t('day.nextOpen', { day: formatDay(next.date) })}
+                    onPress={() => onDateChange(next.date)}
+                />
+            )}
+        </Card>
+    );
+}
+
+/** One date's blocks, each with who is coming. */
+export function DayList({ slots, ...day }) {
+    const { profile, date } = day;
+    const { t } = useTranslation('calendar');
+    const coming = useWhoIsComing(date);
+    const [managedId, setManagedId] = useState(null);
+    const managed = slots.find(({ id }) => id === managedId);
+    const blocks = blocksOn(slots, date);
+    const areNamesMissing = !coming.data && (coming.isError || coming.isPaused) && blocks.some((slot) => slot.locked);
+
+    return (
+        <Section title={formatDay(date)} icon="today-outline">
+            {blocks.length === 0 && <EmptyDay {...day} />}
+            {areNamesMissing && (
+                <NoticeBox
+                    tone="waiting"
+                    message={t('day.namesMissing')}
+                    action={coming.isError && { label: t('actions.retry'), onPress: coming.refetch }}
+                />
+            )}
+            {blocks.map((slot) => (
+                <BlockCard
+                    key={slot.id}
+                    slot={slot}
+                    timeZone={profile.timeZone}
+                    bookings={coming.data?.filter(({ slotIds }) => slotIds.includes(slot.id))}
+                    onManage={() => setManagedId(slot.id)}
+                />
+            ))}
+            {managed && <BlockSheet slot={managed} profile={profile} onClose={() => setManagedId(null)} />}
+        </Section>
+    );
+}

@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+
+import { placeInRange } from '../../utils/calendarDates';
+import { MonthCalendar } from '../calendar';
+import { LOCK_ICON, STATE_TONES, summariseDay } from './blockStates';
+import { StateLegend } from './StateLegend';
+
+export function MonthView({ slots, date, today, loading, onDateChange }) {
+    const { t } = useTranslation('calendar');
+
+    function describeDay(day) {
+        const outlined = day === date;
+        const summary = summariseDay(slots, day);
+        if (!summary) return { outlined };
+        const { state, taken, left, locked, campDates } = summary;
+        const sold = taken > 0 && t('places.sold', { count: taken });
+        const free = left > 0 && t('places.left', { count: left });
+        return {
+            outlined,
+            tone: STATE_TONES[state],
+            icon: locked ? LOCK_ICON : undefined,
+            span: campDates && placeInRange(day, campDates),
+            lines: (state === 'part' ? [sold, free] : [t(`shortStates.${state}`), sold || free]).filter(Boolean),
+            label: [t(`states.${state}`), sold, free, locked && t('locked')].filter(Boolean).join(', '),
+        };
+    }
+
+    return (
+        <MonthCalendar
+            month={date.slice(0, 7)}
+            today={today}
+            loading={loading}
+            describeDay={describeDay}
+            onDayPress={onDateChange}
+            onMonthChange={(month) => onDateChange(today.startsWith(month) ? today : `${month}-01`)}
+        >
+            <StateLegend />
+        </MonthCalendar>
+    );
+}

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+
+import { formatSpan } from '../../utils/format';
+import { Button } from '../Button';
+import { Panel } from '../Card';
+import { InfoRow } from '../InfoRow';
+import { NoticeBox } from '../NoticeBox';
+import { LOCK_ICON } from './blockStates';
+
+export function RangeReport({ action, report: { changed, leftAlone }, timeZone, onDone }) {
+    const { t } = useTranslation('calendar');
+    return (
+        <>
+            <NoticeBox tone="good" title={t(`range.done.${action}`, { count: changed })} />
+            {leftAlone.length > 0 && (
+                <Panel label={t('range.leftAlone', { count: leftAlone.length })}>
+                    {leftAlone.map((slot) => (
+                        <InfoRow
+                            key={slot.id}
+                            icon={slot.locked ? LOCK_ICON : 'call-outline'}
+                            text={`${slot.serviceTitle}\n${formatSpan(slot, timeZone)}`}
+                            value={t(slot.locked ? 'range.booked' : 'block.soldElsewhere')}
+                        />
+                    ))}
+                </Panel>
+            )}
+            <Button label={t('actions.done')} onPress={onDone} />
+        </>
+    );
+}
