@@ -4,10 +4,11 @@ import { localDate } from '@packstring/rules/schemas/fields';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useOwnProfile, useOwnServices } from '../../api/providers';
+import { useOwnServices } from '../../api/providers';
 import { invalidate } from '../../api/queryClient';
-import { Button, EmptyState, OfflineNote, QueryPlaceholder, Row, Screen } from '../../components';
+import { Button, EmptyState, OfflineNote, QueryState, Row, Screen } from '../../components';
 import { AddBlocksSheet, CalendarBoard, formatZone, GoldNotice, RangeSheet } from '../../components/availability';
+import { WithProfile } from '../../components/business/WithProfile';
 import { useServerNow } from '../../hooks/useServerNow';
 import { useCalendarWatch } from '../../hooks/useSocket';
 import { styles } from './styles/ProCalendar.styles';
@@ -69,29 +70,28 @@ function Calendar({ profile, services, params = {} }) {
     );
 }
 
-export default function ProCalendar({ navigation, route }) {
+function WithServices({ profile, navigation, route }) {
     const { t } = useTranslation('calendar');
-    const profile = useOwnProfile();
-    const services = useOwnServices({ enabled: Boolean(profile.data) });
-    if (profile.data && services.data?.length > 0) {
-        return <Calendar profile={profile.data} services={services.data} params={route.params} />;
-    }
-
-    const [query, step, screen] = profile.data
-        ? [services, 'service', 'ProServices']
-        : [profile, 'profile', 'ProOnboarding'];
+    const services = useOwnServices();
+    if (services.data?.length > 0) return <Calendar profile={profile} services={services.data} params={route.params} />;
+    const action = { label: t('noService.action'), onPress: () => navigation.navigate('ProServices') };
     return (
         <Screen compact title={t('title')}>
-            {query.data === undefined ? (
-                <QueryPlaceholder query={query} />
-            ) : (
-                <EmptyState
-                    icon="calendar-outline"
-                    title={t(`needs.${step}.title`)}
-                    hint={t(`needs.${step}.hint`)}
-                    action={{ label: t(`needs.${step}.action`), onPress: () => navigation.navigate(screen) }}
-                />
-            )}
+            <QueryState query={services}>
+                {() => (
+                    <EmptyState
+                        icon="calendar-outline"
+                        title={t('noService.title')}
+                        hint={t('noService.hint')}
+                        action={action}
+                    />
+                )}
+            </QueryState>
         </Screen>
     );
+}
+
+export default function ProCalendar(props) {
+    const { t } = useTranslation('calendar');
+    return <WithProfile title={t('title')}>{(profile) => <WithServices profile={profile} {...props} />}</WithProfile>;
 }
