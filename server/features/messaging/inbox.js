@@ -78,7 +78,7 @@ export const countUnread = ({ db }, user) =>
          )
          SELECT count(*), ARRAY(
             SELECT DISTINCT ON (conversation_id) id::text FROM unread WHERE delivered_at IS NULL
-            ORDER BY conversation_id, seq DESC LIMIT ${PAGE_SIZE}
+            ORDER BY conversation_id, seq DESC
          ) AS undelivered FROM unread`,
         [user.id],
     );
