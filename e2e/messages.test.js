@@ -25,23 +25,30 @@ async function outfitterScene() {
     return threadScene(product.arrange, { pro, hunter });
 }
 
-/** Puts a relay between the page and the server's socket. It can lose the answers, or be cut and mended. */
+/** Puts a relay between the page and the server's socket. It can lose what is sent either way, or be cut and mended. */
 async function unreliableLine(page) {
-    const line = { isCut: false, losesAnswers: false, ends: [] };
-    await page.routeWebSocket(/socket\.io/, (app) => {
-        if (line.isCut) return app.close();
+    const line = { losesRequests: false, losesAnswers: false };
+    const ends = [];
+    let mended;
+    await page.routeWebSocket(/socket\.io/, async (app) => {
+        await mended;
         const server = app.connectToServer();
+        app.onMessage((frame) => line.losesRequests || server.send(frame));
         server.onMessage((frame) => line.losesAnswers || app.send(frame));
-        line.ends.push(app, server);
+        ends.push(app, server);
     });
     await page.reload();
-    return Object.assign(line, {
-        cut() {
-            line.isCut = true;
-            return Promise.all(line.ends.splice(0).map((end) => end.close()));
-        },
-        mend: () => Object.assign(line, { isCut: false, losesAnswers: false }),
-    });
+    line.cut = async () => {
+        mended = new Promise((resolve) => (line.mend = resolve));
+        await Promise.all(ends.splice(0).map((end) => end.close()));
+        line.losesAnswers = false;
+    };
+    return line;
+}
+
+async function seeStored(page, text) {
+    await seeText(page.getByRole('log'), text);
+    await shown(page.getByText(/Sending…|Not sent/)).waitFor({ state: 'detached' });
 }
 
 test('Acceptance 9: Pre-purchase message', async (t) => {
@@ -102,9 +109,8 @@ test('a dropped connection loses and duplicates nothing', async (t) => {
     line.mend();
     await seeText(page, 'Missed two');
     await button(page, 'Send').click();
-    await page.getByText('Sending…').waitFor({ state: 'detached' });
+    await seeStored(page, 'Half a thought');
     const expected = ['Before the canyon', 'In the canyon', 'Missed one', 'Missed two', 'Half a thought'];
-    await seeText(page.getByRole('log'), 'Half a thought');
     assert.deepEqual(await bodiesIn(hunter, path), expected);
     for (const text of expected) assert.equal(await page.getByRole('log').getByText(text).count(), 1);
 });
@@ -115,14 +121,15 @@ test('a message cut off by closing the app is sent when it opens again, and a dr
     const line = await unreliableLine(page);
     await send(page, 'First');
     await seeText(page, 'Sent', EXACT);
-    line.ends[0].onMessage(() => {});
+    line.losesRequests = true;
     await send(page, 'Never left the phone');
     await seeText(page, 'Sending…');
     await draftBox(page).fill('Half a thought');
 
-    await page.reload();
-    await seeText(page, 'Never left the phone');
-    await page.getByText('Sending…').waitFor({ state: 'detached' });
+    await page.goto('about:blank');
+    line.losesRequests = false;
+    await page.goto(`/app/inbox/${id}`);
+    await seeStored(page, 'Never left the phone');
     assert.deepEqual(await bodiesIn(hunter, path), ['First', 'Never left the phone']);
     assert.equal(await draftBox(page).inputValue(), 'Half a thought');
 
@@ -157,9 +164,7 @@ test('the hourly limit says when sending resumes and keeps the draft, and older 
     await product.controls.setClock('2027-09-01T17:00:01Z');
     await asPro.say('Still there?');
     await button(page, 'Send').click();
-    await seeText(page.getByRole('log'), 'One more thing');
-    await page.getByText('Sending…').waitFor({ state: 'detached' });
-    await screenshot(page, 'thread-resumed');
+    await seeStored(page, 'One more thing');
     assert.equal((await bodiesIn(hunter, path)).at(-1), 'One more thing');
 });
 

@@ -26,7 +26,7 @@ const ask = (event, payload) =>
     socket
         .timeout(PATIENCE)
         .emitWithAck(event, payload)
-        .catch(() => ({ error: { code: 'unreachable', message: t('errors.unreachable') } }));
+        .catch(() => ({ error: { code: 'unreachable', message: t('messages:thread.interrupted') } }));
 
 /** Changes the pages of a thread in the cache. A fetch under way would undo that, so it starts again. */
 function changePages(conversationId, change) {

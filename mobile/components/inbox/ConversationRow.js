@@ -4,7 +4,7 @@ import { Badge as Disc } from 'react-native-paper';
 
 import { isBlank, useDraft, useUnsent } from '../../stores/outbox';
 import { formatTime } from '../../utils/format';
-import { Avatar, Badge, Card, Row, Stack, Text } from '..';
+import { Avatar, Card, Row, Stack, Text } from '..';
 import { styles } from './styles/ConversationRow.styles';
 import { nameOf, nameOfDay } from './wording';
 
@@ -34,7 +34,12 @@ export function ConversationRow({ conversation, now, onPress }) {
     return (
         <Card aria-label={spoken.filter(Boolean).join(', ')} onPress={onPress} style={styles.card}>
             <Avatar name={name} url={other.photoUrl} size={52} />
-            <Stack gap="xs" fill>
+            <Stack gap="none" fill>
+                {customer && (
+                    <Text variant="caption" color="selling">
+                        {customer}
+                    </Text>
+                )}
                 <Row>
                     <Text variant="cardTitle" numberOfLines={1} style={styles.grow}>
                         {name}
@@ -44,7 +49,6 @@ export function ConversationRow({ conversation, now, onPress }) {
                     </Text>
                 </Row>
                 <Row>
-                    {customer && <Badge tone="selling" label={customer} />}
                     <Text
                         variant="small"
                         color={color}
