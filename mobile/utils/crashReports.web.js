@@ -1,4 +1,4 @@
-// Crashlytics has no web version. React writes what a boundary catches to the browser's console.
-export const identifyForCrashReports = () => {};
+// Crashlytics has no web version, so the browser is told as if nothing had caught the error.
+export const reportCrash = (error) => window.reportError(error);
 
-export const reportCrash = () => {};
+export const identifyForCrashReports = () => {};
