@@ -1,4 +1,5 @@
 export const EARTH_RADIUS_MILES = 3958.7613;
+export const METRES_IN_A_MILE = 1609.344;
 
 const RADIANS = Math.PI / 180;
 

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { useProviderSearch } from '../api/search';
@@ -8,7 +9,9 @@ import { useOnline } from './useOnline';
 export function useSearchResults() {
     const { search, lastAnswered, restored } = useSearch();
     const online = useOnline();
-    const wanted = useProviderSearch(search, { enabled: restored });
+    const isFocused = useIsFocused();
+    // Stale results are fetched again on coming back to the screen.
+    const wanted = useProviderSearch(search, { enabled: restored && isFocused });
     const saved = useProviderSearch(lastAnswered ?? search, { enabled: false });
     const isAnswered = restored && wanted.data !== undefined;
 

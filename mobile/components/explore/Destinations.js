@@ -14,9 +14,9 @@ const DESTINATIONS = [
     { game: 'elk', palette: 3, place: { label: 'Meeker, CO', lat: 40.0375, lng: -107.9131 } },
     { game: 'muleDeer', palette: 2, place: { label: 'Ennis, MT', lat: 45.3488, lng: -111.7297 } },
     { game: 'whitetail', palette: 1, place: { label: 'Pike County, IL', lat: 39.6225, lng: -90.8863 } },
-    { game: 'moose', palette: 0, place: { label: 'Fairbanks, AK', lat: 64.8378, lng: -147.7164 } },
+    { game: 'bear', palette: 0, place: { label: 'Kodiak, AK', lat: 57.79, lng: -152.4072 } },
     { game: 'coues', palette: 3, place: { label: 'Gila National Forest, NM', lat: 33.28, lng: -108.34 } },
-    { game: 'plains', palette: 1, place: { label: 'Windhoek, Namibia', lat: -22.5594, lng: 17.0832 } },
+    { game: 'plains', palette: 1, place: { label: 'Otjiwarongo, Namibia', lat: -20.4637, lng: 16.6477 } },
 ];
 
 /** Well-known hunting country, as a first search for someone who has no place in mind. */
@@ -36,7 +36,11 @@ export function Destinations() {
                 {DESTINATIONS.map(({ game, palette, place }) => (
                     <Touchable key={game} onPress={() => searchAround(place)} style={styles.tile}>
                         <Scenery seed={place.label} palette={palette} />
-                        <LinearGradient colors={gradients.scrim} style={StyleSheet.absoluteFill} />
+                        <LinearGradient
+                            colors={gradients.scrim}
+                            locations={[0.35, 0.8]}
+                            style={StyleSheet.absoluteFill}
+                        />
                         <Text variant="strong" color="white" numberOfLines={2}>
                             {place.label}
                         </Text>

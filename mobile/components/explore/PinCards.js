@@ -1,8 +1,7 @@
-import { useState } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList, useWindowDimensions, View } from 'react-native';
 
 import { useProvidersAtPin } from '../../api/search';
-import { space } from '../../constants/theme';
+import { layout, space } from '../../constants/theme';
 import { NoticeBox } from '../NoticeBox';
 import { SkeletonCards } from '../Skeleton';
 import { SmallProviderCard } from './ProviderCard';
@@ -11,14 +10,14 @@ import { styles } from './styles/Results.styles';
 /** The cards of the providers at a pin, side by side. Those already `listed` show at once, and with no signal. */
 export function PinCards({ search, pin, listed, onOpen }) {
     const query = useProvidersAtPin(search, pin);
-    const [width, setWidth] = useState(0);
+    const width = Math.min(useWindowDimensions().width, layout.column);
     const providers =
         query.data?.items ?? listed.filter(({ baseLat, baseLng }) => baseLat === pin.lat && baseLng === pin.lng);
     // Where there are several, the next one peeks in.
     const cardWidth = width - 2 * space.md - (providers.length > 1 ? space.xl : 0);
 
     return (
-        <View onLayout={(event) => setWidth(event.nativeEvent.layout.width)} style={styles.pinCards}>
+        <View style={styles.pinCards}>
             {providers.length === 0 && !query.data && (
                 <View style={styles.pinCardsLine}>
                     {query.isError ? (
@@ -28,7 +27,7 @@ export function PinCards({ search, pin, listed, onOpen }) {
                     )}
                 </View>
             )}
-            {width > 0 && providers.length > 0 && (
+            {providers.length > 0 && (
                 <FlatList
                     horizontal
                     data={providers}

@@ -1,10 +1,12 @@
+import { milesBetween } from '@packstring/rules/geo';
+import { WORLDWIDE_CATEGORY } from '@packstring/rules/search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useMarkers } from '../../api/search';
 import { useOnline } from '../../hooks/useOnline';
-import { AreaMap, frameAround, frameOf, HOME_FRAME, markerKey } from '../map';
+import { AreaMap, frameAround, frameMovedTo, frameOf, HOME_FRAME, markerKey } from '../map';
 import { NoticeBox } from '../NoticeBox';
 import { useReportAge } from '../OfflineStrip';
 import { Text } from '../Text';
@@ -18,9 +20,16 @@ const ROOM_AROUND_CIRCLE = 1.35;
 
 const baseOf = ({ baseLat, baseLng }) => ({ lat: baseLat, lng: baseLng });
 
+/** Such a search finds providers at any distance, so its circle says little about where they are. */
+const isFramedByResults = ({ place, categories }) => !place || categories.includes(WORLDWIDE_CATEGORY);
+
 function frameForSearch({ place, radius, categories }, listed) {
-    if (place) return frameAround(place, radius * ROOM_AROUND_CIRCLE);
-    return categories.length > 0 && listed.length > 1 ? frameOf(listed.map(baseOf)) : HOME_FRAME;
+    const centre = place ?? (categories.length > 0 && listed.length > 0 && baseOf(listed[0]));
+    if (!centre) return HOME_FRAME;
+    const spread = isFramedByResults({ place, categories }) ? listed.map(baseOf) : [];
+    if (spread.every((base) => milesBetween(centre, base) < radius))
+        return frameAround(centre, radius * ROOM_AROUND_CIRCLE);
+    return frameOf([centre, ...spread]);
 }
 
 const cornersOf = ({ south, west, north, east }) => [
@@ -48,15 +57,17 @@ export function ResultMap({ results: { query, shown: search }, onOpen }) {
     const { items: listed = [], total } = query.data ?? {};
     useReportAge(query);
 
-    // A new search closes the open pin and frames the map afresh, as do its results when there is no place to frame.
-    const subject = JSON.stringify([search, !search.place && total === undefined]);
+    // A new search closes the open pin and frames the map afresh. So do its results, where they decide the frame.
+    const subject = JSON.stringify([search, isFramedByResults(search) && total === undefined]);
     const [{ frame, pin, ...framed }, setFocus] = useState({ subject, frame: frameForSearch(search, listed) });
     if (framed.subject !== subject) setFocus({ subject, frame: frameForSearch(search, listed) });
 
-    const select = (marker) =>
-        setFocus(
-            marker?.bounds ? { subject, frame: frameOf(cornersOf(marker.bounds)) } : { subject, frame, pin: marker },
-        );
+    function select(marker) {
+        if (marker?.bounds) return setFocus({ subject, frame: frameOf(cornersOf(marker.bounds)) });
+        // The pin's card would cover the lower part of the map.
+        const isLow = marker && view && marker.lat < view.south + 0.45 * (view.north - view.south);
+        setFocus({ subject, frame: isLow ? frameMovedTo(view, marker, 0.9) : frame, pin: marker });
+    }
 
     const failure = online && markers.error;
     return (

@@ -1,10 +1,11 @@
+import { METRES_IN_A_MILE } from '@packstring/rules/geo';
 import { useEffect, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import MapView, { Circle, Marker } from 'react-native-maps';
 
 import { frameOfRegion, markerKey, regionOfFrame, viewOf } from './frames';
 import { CentreDot, MarkerBadge, markerLabel } from './MarkerBadge';
-import { METRES_IN_A_MILE, paint } from './paint';
+import { paint } from './paint';
 
 const MIDDLE = { x: 0.5, y: 0.5 };
 
@@ -32,7 +33,7 @@ export function AreaMap({
         onViewChange?.(viewOf(frameOfRegion(region), width), { lat: region.latitude, lng: region.longitude });
 
     useEffect(() => {
-        map.current.animateToRegion(regionOfFrame(frame));
+        map.current?.animateToRegion(regionOfFrame(frame));
     }, [frame]);
 
     function press({ nativeEvent: { action, coordinate } }) {

@@ -8,9 +8,6 @@ export const HOME_FRAME = { south: 26, west: -124, north: 49, east: -69 };
 
 const clamp = (value, least, most) => Math.max(least, Math.min(most, value));
 
-/** How much shorter a degree of longitude is there than at the equator. */
-const squeezeAt = ({ lat }) => Math.cos((lat * Math.PI) / 180);
-
 function frameAt({ lat, lng }, tall, wide) {
     const middle = clamp(lat, -MAP_EDGE, MAP_EDGE);
     const half = Math.min(wide, 360) / 2;
@@ -24,11 +21,13 @@ function frameAt({ lat, lng }, tall, wide) {
 
 const middleOf = ({ south, west, north, east }) => ({ lat: (south + north) / 2, lng: wrapLng((west + east) / 2) });
 
-export const milesAcross = (frame) => ((frame.east - frame.west) * squeezeAt(middleOf(frame))) / milesToDegrees(1);
+/** The frame with its middle moved to `point`, and its sides times `scale`. */
+export const frameMovedTo = ({ south, west, north, east }, point, scale) =>
+    frameAt(point, (north - south) * scale, (east - west) * scale);
 
 export function frameAround(point, miles) {
     const tall = 2 * milesToDegrees(miles);
-    return frameAt(point, tall, tall / squeezeAt(point));
+    return frameAt(point, tall, tall / Math.cos((point.lat * Math.PI) / 180));
 }
 
 /** A frame around all these points, with room at its edges for their markers. */
@@ -36,7 +35,7 @@ export function frameOf(points) {
     const lats = points.map(({ lat }) => lat);
     const lngs = points.map(({ lng }) => lng);
     const [south, north, west, east] = [Math.min(...lats), Math.max(...lats), Math.min(...lngs), Math.max(...lngs)];
-    const roomy = (span) => Math.max(span * 1.5, 0.02);
+    const roomy = (span) => Math.max(span * 1.8, 0.02);
     return frameAt(middleOf({ south, west, north, east }), roomy(north - south), roomy(east - west));
 }
 

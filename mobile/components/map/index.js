@@ -1,2 +1,2 @@
 export { AreaMap } from './AreaMap';
-export { frameAround, frameOf, HOME_FRAME, markerKey, milesAcross } from './frames';
+export { frameAround, frameMovedTo, frameOf, HOME_FRAME, markerKey } from './frames';

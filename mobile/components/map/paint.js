@@ -1,7 +1,5 @@
 import { colors } from '../../constants/theme';
 
-export const METRES_IN_A_MILE = 1609.344;
-
 export const paint = {
     water: '#BFDDF2',
     river: '#9CC8E8',
@@ -12,5 +10,5 @@ export const paint = {
     stateLetters: '#C3CAB3',
     forestName: '#2F6B3C',
     circle: colors.primary,
-    circleFill: 'rgba(0, 102, 229, 0.08)',
+    circleFill: 'rgba(0, 102, 229, 0.06)',
 };

@@ -11,7 +11,7 @@ import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { Icon } from '../Icon';
 import { Stack } from '../Layout';
-import { AreaMap, frameAround, HOME_FRAME, milesAcross } from '../map';
+import { AreaMap, frameAround, frameMovedTo, HOME_FRAME } from '../map';
 import { Text } from '../Text';
 import { styles } from './styles/PinDrop.styles';
 
@@ -25,8 +25,8 @@ export function PinDrop({ start, onChoose, onClose }) {
     const [{ view, middle: point }, setRest] = useState({});
     const naming = useMutation({ mutationFn: describePoint });
 
-    /** Each tap brings its spot to the middle, at twice the scale. */
-    const closeIn = (spot) => view && setFrame(frameAround(spot, milesAcross(view) / 4));
+    /** Each tap brings its spot to the middle, and zooms in. */
+    const closeIn = (spot) => view && setFrame(frameMovedTo(view, spot, 0.4));
 
     return (
         <Modal statusBarTranslucent navigationBarTranslucent aria-label={t('pin.open')} onRequestClose={onClose}>

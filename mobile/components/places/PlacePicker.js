@@ -33,9 +33,15 @@ export function PlacePicker({
     const [draft, setDraft] = useState(null);
     const typed = draft?.trim() ?? '';
 
-    function setOpen(open) {
-        setIsOpen(open);
-        onOpenChange?.(open);
+    function setOpen(next) {
+        setIsOpen(next);
+        onOpenChange?.(next);
+    }
+
+    /** The field empties for typing, and the present place stays as its placeholder. */
+    function open() {
+        setDraft((text) => text ?? '');
+        setOpen(true);
     }
 
     function close() {
@@ -73,7 +79,7 @@ export function PlacePicker({
                     ref={input}
                     label={label}
                     icon={value && !isOpen ? 'location' : 'search'}
-                    placeholder={placeholder ?? t('place.placeholder')}
+                    placeholder={value?.label ?? placeholder ?? t('place.placeholder')}
                     value={text}
                     invalid={invalid}
                     trailing={clearButton}
@@ -81,8 +87,8 @@ export function PlacePicker({
                     autoCorrect={false}
                     autoComplete="off"
                     enterKeyHint="search"
-                    selectTextOnFocus
-                    onFocus={() => setOpen(true)}
+                    onFocus={open}
+                    onBlur={() => draft === '' && setDraft(null)}
                     onChangeText={setDraft}
                     onSubmitEditing={chooseFirst}
                     onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && close()}
@@ -102,7 +108,9 @@ export function PlacePicker({
             {typed === '' && isOpen && recent.length > 0 && (
                 <PlaceRows title={t('place.recent')} icon="time-outline" places={recent} onChoose={choose} />
             )}
-            {value && previewMiles !== undefined && !isOpen && <AreaPreview {...value} miles={previewMiles ?? 0} />}
+            {value && previewMiles !== undefined && typed === '' && (
+                <AreaPreview {...value} miles={previewMiles ?? 0} />
+            )}
         </Stack>
     );
 }

@@ -6,6 +6,7 @@ const MOST_WORDS = 12;
 // Added to a place's rank, which gives 10 points for each tenfold of population.
 const WHOLE_NAME = 50;
 const WHOLE_REGION = 15;
+const HALF_TYPED_ABROAD = -15;
 
 const ZIP_CODE = /\b(\d{5})(?:-\d{4})?\b(?!.*\b\d{5}\b)/;
 const STREET = /^(\d|p\.?o\.? box)/i;
@@ -49,8 +50,12 @@ function scorePlaces(gazetteer, key, typedRegion, offer) {
     // Nobody abbreviates a name to a letter or two and then goes on to its region.
     const last = typedRegion && key.length < 3 ? pastWhole : end;
     for (let place = first; place < last; place++) {
-        const fit = typedRegion ? fitOf(gazetteer.regionAt(place)) : 0;
-        offer(place, gazetteer.ranks[place] + (place < pastWhole ? WHOLE_NAME : 0) + fit);
+        const region = gazetteer.regionAt(place);
+        const halfTyped = region.isHome ? 0 : HALF_TYPED_ABROAD;
+        offer(
+            place,
+            gazetteer.ranks[place] + (place < pastWhole ? WHOLE_NAME : halfTyped) + (typedRegion ? fitOf(region) : 0),
+        );
     }
 }
 

@@ -5,6 +5,10 @@ import { viewGrid } from './viewGrid.js';
 
 const NEAR_MILES = 150;
 
+// A map of a continent leaves a square empty rather than name a village in it.
+const WIDE_VIEW_DEGREES = 20;
+const RANK_IN_WIDE_VIEW = 56;
+
 /** The nearest town as `{ label, lat, lng, miles }`, or null far from any. */
 export function nearestTown({ size, kinds, latAt, lngAt, placeAt }, point) {
     // So close by, the earth is flat enough to compare distances in degrees.
@@ -24,9 +28,10 @@ export function nearestTown({ size, kinds, latAt, lngAt, placeAt }, point) {
 /** The names that a map writes: the best-known town or forest of each square, less those that would collide. */
 export function namesInView({ size, kinds, ranks, latAt, lngAt, nameAt }, view) {
     const grid = viewGrid(view);
+    const leastRank = view.east - view.west > WIDE_VIEW_DEGREES ? RANK_IN_WIDE_VIEW : 0;
     const bestOfSquare = new Map();
     for (let place = 0; place < size; place++) {
-        if (kinds[place] > KIND.forest || !grid.shows(latAt(place), lngAt(place))) continue;
+        if (kinds[place] > KIND.forest || ranks[place] < leastRank || !grid.shows(latAt(place), lngAt(place))) continue;
         const square = grid.squareAt(grid.xOf(lngAt(place)), grid.yOf(latAt(place)));
         if (!(ranks[bestOfSquare.get(square)] >= ranks[place])) bestOfSquare.set(square, place);
     }

@@ -19,7 +19,7 @@ function lineReader(text, count) {
 /** The file holds one column for each property, with the places in the order of their keys. */
 async function read() {
     const columns = JSON.parse(await promisify(brotliDecompress)(await readFile(GAZETTEER_FILE)));
-    const { regions } = columns;
+    const regions = columns.regions.map(({ label, levels }) => ({ label, levels, isHome: /^us /.test(levels.at(-1)) }));
     const size = columns.ranks.length;
     const nameAt = lineReader(columns.names, size);
     const [lats, lngs] = [new Int32Array(columns.lats), new Int32Array(columns.lngs)];

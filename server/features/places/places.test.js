@@ -15,6 +15,7 @@ const find = async (q) => (await hunter.get(`/places?${new URLSearchParams({ q }
 const FIRST_ANSWERS = {
     'Meeker, CO': [
         'meeker co',
+        'mee',
         '  MEEKER ,colorado ',
         'Meeker, Colo.',
         'Meeker, CO, USA',

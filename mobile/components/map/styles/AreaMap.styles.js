@@ -15,8 +15,10 @@ export const styles = StyleSheet.create({
     },
     credit: {
         position: 'absolute',
-        right: space.sm,
-        bottom: 2,
+        right: 0,
+        bottom: 0,
+        paddingHorizontal: space.xs,
+        backgroundColor: paint.land,
         fontSize: 10,
         fontWeight: '400',
         pointerEvents: 'none',

@@ -1,6 +1,6 @@
 import 'leaflet/dist/leaflet.css';
 
-import { wrapLng } from '@packstring/rules/geo';
+import { METRES_IN_A_MILE, wrapLng } from '@packstring/rules/geo';
 import { circle as createCircle, latLngBounds, map as createMap } from 'leaflet';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +11,7 @@ import { IconButton } from '../../Button';
 import { Text } from '../../Text';
 import { markerKey, viewOf } from '../frames';
 import { CentreDot, MarkerBadge, markerLabel } from '../MarkerBadge';
-import { METRES_IN_A_MILE, paint } from '../paint';
+import { paint } from '../paint';
 import { styles } from '../styles/AreaMap.styles';
 import { OutlineLayer } from './OutlineLayer';
 import { Placed } from './Placed';
