@@ -37,7 +37,7 @@ test('an elk outfitter enters eight camps and sixty day hunts with one guide', a
     await choose(sheet, 'Every few days');
     await fill(sheet, { 'Repeat until': '2027-10-30' });
     await day(sheet, 'September 25', 'included').click();
-    await seeText(sheet, '8 blocks, Sat, Sep 4 to Sat, Oct 30');
+    await seeText(sheet, '8 blocks: Sat, Sep 4 to Sat, Oct 30');
     await screenshot(page, 'pro-calendar-season');
     await expectAccessible(page);
     await button(sheet, 'Add 8 blocks').click();
@@ -59,9 +59,9 @@ test('an elk outfitter enters eight camps and sixty day hunts with one guide', a
     await book(await product.arrange.hunter({ displayName: 'Renée O’Hara' }), savedCamps[1], { quantity: 3 });
     await book(await product.arrange.hunter(), savedCamps[2], { quantity: 4 });
     await pro.patch(`/pro/slots/${hunts[16].id}`, { closed: true });
-    await day(page, 'September 20', 'Full, 4 sold, Locked').waitFor();
+    await day(page, 'September 20', 'Full, 4 taken, Locked').waitFor();
     await day(page, 'September 26', 'Closed').waitFor();
-    await day(page, 'September 13', 'Part-booked, 3 sold, 1 left, Locked').click();
+    await day(page, 'September 13', 'Part-booked, 3 taken, 1 left, Locked').click();
     await seeText(page, 'Wade is booked on another block at this time.');
     await screenshot(page, 'pro-calendar-month');
     await expectAccessible(page);
@@ -176,7 +176,7 @@ test('a hold locks its block while the provider watches, and frees it when it ex
     await day(page, 'October 4', 'Open, 20 left').waitFor();
 
     const { holdExpiresAt } = await hold(await product.arrange.hunter(), slot, { quantity: 2 });
-    await day(page, 'October 4', 'Part-booked, 2 sold, 18 left, Locked').waitFor();
+    await day(page, 'October 4', 'Part-booked, 2 taken, 18 left, Locked').waitFor();
     await seeText(page, '2 items · Awaiting payment');
 
     await product.controls.setClock(holdExpiresAt);

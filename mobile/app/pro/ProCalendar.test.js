@@ -33,5 +33,5 @@ test('a tracker adds three nights with the system pickers, and sees a hold arriv
 
     await hold(await arrange.hunter(), items[0]);
     expect(await screen.findByText('Party of 1 · Awaiting payment')).toBeOnTheScreen();
-    expect(await screen.findByRole('button', { name: /Full, 1 sold, Locked$/ })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: /Full, 1 taken, Locked$/ })).toBeOnTheScreen();
 });

@@ -13,15 +13,15 @@ export function MonthView({ slots, date, today, loading, onDateChange }) {
         const summary = summariseDay(slots, day);
         if (!summary) return { outlined };
         const { state, taken, left, locked, campDates } = summary;
-        const sold = taken > 0 && t('places.sold', { count: taken });
+        const gone = taken > 0 && t('places.taken', { count: taken });
         const free = left > 0 && t('places.left', { count: left });
         return {
             outlined,
             tone: STATE_TONES[state],
             icon: locked ? LOCK_ICON : undefined,
             span: campDates && placeInRange(day, campDates),
-            lines: (state === 'part' ? [sold, free] : [t(`shortStates.${state}`), sold || free]).filter(Boolean),
-            label: [t(`states.${state}`), sold, free, locked && t('locked')].filter(Boolean).join(', '),
+            lines: (state === 'part' ? [gone, free] : [t(`shortStates.${state}`), gone || free]).filter(Boolean),
+            label: [t(`states.${state}`), gone, free, locked && t('locked')].filter(Boolean).join(', '),
         };
     }
 

@@ -16,7 +16,7 @@ export function CalendarLegend({ items }) {
                 return (
                     <Row key={label} gap="xs">
                         <View style={[styles.swatch, { backgroundColor }]}>
-                            {icon && <Icon name={icon} size={11} color={color} />}
+                            {icon && <Icon name={icon} size={10} color={color} />}
                         </View>
                         <Text variant="caption" color="secondary">
                             {label}

@@ -3,13 +3,13 @@ import { StyleSheet } from 'react-native';
 import { colors, space } from '../../../constants/theme';
 
 export const styles = StyleSheet.create({
-    legend: { justifyContent: 'center', columnGap: space.md },
+    legend: { justifyContent: 'center', columnGap: 10 },
     swatch: {
-        width: 18,
-        height: 18,
+        width: 14,
+        height: 14,
         alignItems: 'center',
         justifyContent: 'center',
-        borderRadius: 5,
+        borderRadius: 4,
         borderWidth: 1,
         borderColor: colors.border,
     },

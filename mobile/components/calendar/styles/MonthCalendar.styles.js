@@ -14,7 +14,7 @@ export const styles = StyleSheet.create({
         marginTop: space.xs,
         paddingTop: space.md,
         paddingBottom: space.xs,
-        paddingHorizontal: space.sm,
+        paddingHorizontal: space.xs,
         borderTopWidth: 1,
         borderColor: colors.border,
     },
