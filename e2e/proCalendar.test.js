@@ -167,6 +167,8 @@ test('an unbooked block is edited and deleted, and nothing can be changed offlin
     await seeText(page, 'Calendar edits need a connection.');
     assert.ok(await button(page, 'Add availability').isDisabled());
     await day(page, 'October 4', 'Open, 20 left').waitFor();
+    await button(page, 'Next month').click();
+    await seeText(page, 'These dates haven’t loaded');
 });
 
 test('a hold locks its block while the provider watches, and frees it when it expires', async (t) => {

@@ -18,7 +18,8 @@ function Calendar({ profile, services, params = {} }) {
     const { timeZone } = profile;
     const today = toLocalDate(useServerNow(MINUTE), timeZone);
     const [date, setDate] = useState(localDate.safeParse(params.date).data ?? today);
-    const [serviceId, setServiceId] = useState(null);
+    const [filter, setServiceId] = useState(null);
+    const serviceId = services.find(({ id }) => id === filter)?.id ?? null;
     const [sheet, setSheet] = useState(null);
     const scroller = useRef(null);
     useCalendarWatch(profile.id);

@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useOwnSlots } from '../../api/calendar';
+import { useOnline } from '../../hooks/useOnline';
 import { monthRange, weekRange } from '../../utils/calendarDates';
 import { Button } from '../Button';
 import { ChipGroup } from '../Chip';
 import { Row } from '../Layout';
+import { NoticeBox } from '../NoticeBox';
 import { QueryState } from '../QueryState';
 import { Segmented } from '../Segmented';
 import { SkeletonCards } from '../Skeleton';
@@ -29,6 +31,9 @@ export function CalendarBoard({ profile, services, date, today, serviceId, onDat
     const calendarBottom = useRef(0);
     const query = useOwnSlots(weeksOfMonth(date));
     const slots = (query.data ?? []).filter((slot) => !serviceId || slot.serviceId === serviceId);
+    const online = useOnline();
+    // Said above the grid, which would otherwise pass for an empty month.
+    const isMissing = !query.data && (query.isError || !online);
     const shown = { slots, date, today, loading: query.isLoading, onDateChange };
 
     // A week is taller than the screen, so the chosen day's list would otherwise change unseen.
@@ -58,20 +63,31 @@ export function CalendarBoard({ profile, services, date, today, serviceId, onDat
                     onChange={onServiceChange}
                 />
             )}
+            {isMissing && (
+                <NoticeBox
+                    tone="waiting"
+                    icon="alert-circle"
+                    title={t('notLoaded')}
+                    message={online ? query.error.message : t('offline.emptyHint')}
+                    action={online && { label: t('actions.retry'), onPress: query.refetch }}
+                />
+            )}
             <View onLayout={({ nativeEvent: { layout } }) => (calendarBottom.current = layout.y + layout.height)}>
                 {view === 'month' ? <MonthView {...shown} /> : <WeekView {...shown} onDayPress={showDay} />}
             </View>
-            <QueryState query={query} skeleton={<SkeletonCards count={1} />}>
-                {() => (
-                    <DayList
-                        slots={slots}
-                        profile={profile}
-                        date={date}
-                        serviceId={serviceId}
-                        onDateChange={onDateChange}
-                    />
-                )}
-            </QueryState>
+            {!isMissing && (
+                <QueryState query={query} skeleton={<SkeletonCards count={1} />}>
+                    {() => (
+                        <DayList
+                            slots={slots}
+                            profile={profile}
+                            date={date}
+                            serviceId={serviceId}
+                            onDateChange={onDateChange}
+                        />
+                    )}
+                </QueryState>
+            )}
         </>
     );
 }

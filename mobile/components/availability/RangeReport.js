@@ -9,6 +9,7 @@ import { LOCK_ICON } from './blockStates';
 
 export function RangeReport({ action, report: { changed, leftAlone }, timeZone, onDone }) {
     const { t } = useTranslation('calendar');
+    const reasonFor = (slot) => t(slot.locked ? 'locked' : 'block.soldElsewhere');
     return (
         <>
             <NoticeBox tone="good" title={t(`range.done.${action}`, { count: changed })} />
@@ -18,8 +19,7 @@ export function RangeReport({ action, report: { changed, leftAlone }, timeZone, 
                         <InfoRow
                             key={slot.id}
                             icon={slot.locked ? LOCK_ICON : 'call-outline'}
-                            text={`${slot.serviceTitle}\n${formatSpan(slot, timeZone)}`}
-                            value={t(slot.locked ? 'range.booked' : 'block.soldElsewhere')}
+                            text={`${formatSpan(slot, timeZone)}\n${slot.serviceTitle} · ${reasonFor(slot)}`}
                         />
                     ))}
                 </Panel>

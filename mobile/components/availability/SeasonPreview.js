@@ -8,6 +8,7 @@ import { placeInRange, rangeOfSlot } from '../../utils/calendarDates';
 import { formatDay } from '../../utils/format';
 import { MonthCalendar } from '../calendar';
 import { Field } from '../form';
+import { NoticeBox } from '../NoticeBox';
 import { Text } from '../Text';
 import { blocksOn, isMultiDay } from './blockStates';
 
@@ -31,6 +32,7 @@ export function SeasonPreview({ season: { blocks, kept, skip }, onSkip }) {
     const [minMonth, maxMonth] = [blocks[0], blocks.at(-1)].map(({ date }) => date.slice(0, 7));
     const month = [minMonth, wantedMonth, maxMonth].sort()[1];
     const camps = isMultiDay(blocks[0]) ? kept : [];
+    const overlaps = kept.some((block, index) => block.startLocal < kept[index - 1]?.endLocal);
 
     function describeDay(date) {
         const camp = blocksOn(camps, date).at(-1);
@@ -65,6 +67,7 @@ export function SeasonPreview({ season: { blocks, kept, skip }, onSkip }) {
                 <Text variant="small" color="muted" center>
                     {t('preview.hint')}
                 </Text>
+                {overlaps && <NoticeBox tone="waiting" icon="layers" message={t('preview.overlaps')} />}
             </MonthCalendar>
         </Field>
     );
