@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
 import { beforeEach, describe, test } from 'node:test';
 
+import { spanOfDates } from '@packstring/rules/localTime';
+
 import { assertRefused, book, hold, nextChange, startTestServer, TEST_START } from '../../testing/index.js';
+import { closeSlotsBetween } from './index.js';
 
 const server = await startTestServer();
 beforeEach(() => server.setClock(TEST_START));
@@ -230,6 +233,17 @@ describe('changing a range', () => {
         await pro.post('/pro/slots/range', { action: 'delete', ...range });
         assert.deepEqual(datesOf(await ownSlots(pro)), ['2027-09-02', '2027-09-05']);
     });
+});
+
+test('closing a day takes the blocks that overlap it, and counts each once', async () => {
+    const pro = await server.professional();
+    await pro.post('/pro/slots', daily(pro, '2027-10-03'));
+    await pro.addSlot({ startLocal: '2027-10-01T20:00', endLocal: '2027-10-02T02:00' });
+    const day = spanOfDates('2027-10-02', '2027-10-02', pro.provider.timeZone);
+    const close = () => server.db.transaction((tx) => closeSlotsBetween(server.ctx, tx, pro.provider.id, day));
+    assert.deepEqual([await close(), await close()], [2, 0]);
+    const closed = (await ownSlots(pro)).map((slot) => slot.closed);
+    assert.deepEqual(closed, [false, true, true, false]);
 });
 
 test('Gold sells nothing, and leaving it reopens only what the provider approves', async () => {

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, space } from '../../../constants/theme';
+import { colors } from '../../../constants/theme';
 
 export const styles = StyleSheet.create({
     legend: { justifyContent: 'center', columnGap: 10 },
