@@ -215,3 +215,19 @@ test('a thread is reported, and its other member blocked and unblocked', async (
     await asHunter.say('Sorry about that');
     await seeText(page, 'Sorry about that');
 });
+
+test('a refused message stays in the thread with the reason, and goes on a retry', async (t) => {
+    const { id, path, hunter, pro } = await outfitterScene();
+    const page = await product.open(t, { as: hunter, path: `/app/inbox/${id}` });
+    await draftBox(page).waitFor();
+    // The app must not hear of the block before it sends.
+    await page.route(`**${path}`, (route) => route.abort());
+    await pro.post(`${path}/block`);
+    await send(page, 'Are you there?');
+    await seeText(page.getByRole('log'), 'You cannot send messages in this conversation.');
+
+    await pro.delete(`${path}/block`);
+    await button(page.getByRole('log'), 'Try again').click();
+    await seeStored(page, 'Are you there?');
+    assert.deepEqual(await bodiesIn(hunter, path), ['Are you there?']);
+});
