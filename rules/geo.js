@@ -1,7 +1,7 @@
 export const EARTH_RADIUS_MILES = 3958.7613;
 export const METRES_IN_A_MILE = 1609.344;
 
-const RADIANS = Math.PI / 180;
+export const RADIANS = Math.PI / 180;
 
 /** A point on the globe as a vector of length 1. */
 export function unitVector({ lat, lng }) {

@@ -1,5 +1,5 @@
 // A frame is the part of the globe that a map shows: `{ south, west, north, east }`. Over the date line, east passes 180.
-import { milesToDegrees, wrapLng } from '@packstring/rules/geo';
+import { milesToDegrees, RADIANS, wrapLng } from '@packstring/rules/geo';
 
 const MARKER_SPACING = 64;
 const MAP_EDGE = 85;
@@ -27,7 +27,7 @@ export const frameMovedTo = ({ south, west, north, east }, point, scale) =>
 
 export function frameAround(point, miles) {
     const tall = 2 * milesToDegrees(miles);
-    return frameAt(point, tall, tall / Math.cos((point.lat * Math.PI) / 180));
+    return frameAt(point, tall, tall / Math.cos(point.lat * RADIANS));
 }
 
 /** A frame around all these points, with room at its edges for their markers. */

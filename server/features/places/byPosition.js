@@ -1,4 +1,4 @@
-import { milesBetween, milesToDegrees, wrapLng } from '@packstring/rules/geo';
+import { milesBetween, milesToDegrees, RADIANS, wrapLng } from '@packstring/rules/geo';
 
 import { KIND } from './gazetteer.js';
 import { viewGrid } from './viewGrid.js';
@@ -12,7 +12,7 @@ const RANK_IN_WIDE_VIEW = 56;
 /** The nearest town as `{ label, lat, lng, miles }`, or null far from any. */
 export function nearestTown({ size, kinds, latAt, lngAt, placeAt }, point) {
     // So close by, the earth is flat enough to compare distances in degrees.
-    const squeeze = Math.cos((point.lat * Math.PI) / 180);
+    const squeeze = Math.cos(point.lat * RADIANS);
     let [nearest, least] = [-1, milesToDegrees(NEAR_MILES) ** 2];
     for (let place = 0; place < size; place++) {
         const northward = (latAt(place) - point.lat) ** 2;
@@ -32,7 +32,7 @@ export function namesInView({ size, kinds, ranks, latAt, lngAt, nameAt }, view) 
     const bestOfSquare = new Map();
     for (let place = 0; place < size; place++) {
         if (kinds[place] > KIND.forest || ranks[place] < leastRank || !grid.shows(latAt(place), lngAt(place))) continue;
-        const square = grid.squareAt(grid.xOf(lngAt(place)), grid.yOf(latAt(place)));
+        const square = grid.squareAt(latAt(place), lngAt(place));
         if (!(ranks[bestOfSquare.get(square)] >= ranks[place])) bestOfSquare.set(square, place);
     }
 

@@ -1,10 +1,10 @@
-import { SECOND } from '@packstring/rules/durations';
+import { MINUTE } from '@packstring/rules/durations';
 import { toLocalDate } from '@packstring/rules/localTime';
 import { LRUCache } from 'lru-cache';
 
-const REMEMBERED_CARDS = 30_000;
+const REMEMBERED_CARDS = 100_000;
 // Bookings made on other servers are not announced, so this is how long a card's next open date can lag.
-const CARD_LIFETIME = 30 * SECOND;
+const CARD_LIFETIME = MINUTE;
 
 const CARDS = `
     SELECT providers.id, business_name, categories, plan, base_label, public_lat, public_lng, service_radius_miles,
@@ -21,49 +21,71 @@ const CARDS = `
         ORDER BY price_cents, seq LIMIT 1
     ) cheapest`;
 
-const toCard = (row) => ({
-    id: row.id,
-    businessName: row.businessName,
-    tagline: row.tagline,
-    photo: row.photo,
-    categories: row.categories,
-    plan: row.plan,
-    baseLabel: row.baseLabel,
-    baseLat: row.publicLat,
-    baseLng: row.publicLng,
-    serviceRadiusMiles: row.serviceRadiusMiles,
-    ratingAvg: row.ratingAvg,
-    ratingCount: row.ratingCount,
-    lowestRate: { priceCents: row.priceCents, priceUnit: row.priceUnit },
-    nextOpenDate: row.opensAt && toLocalDate(row.opensAt, row.timeZone),
-    isSample: row.isSample,
-});
+/** A remembered card is one short string, which takes a fraction of the memory of an object. */
+const pack = (row, readAt) =>
+    JSON.stringify([
+        readAt,
+        [row.businessName, row.tagline, row.photo, row.categories, row.plan, row.isSample],
+        [row.baseLabel, row.publicLat, row.publicLng, row.serviceRadiusMiles],
+        [row.ratingAvg, row.ratingCount, row.priceCents, row.priceUnit],
+        row.opensAt && toLocalDate(row.opensAt, row.timeZone),
+    ]);
+
+/** Undefined once the card is too old by the server's clock. */
+function unpack(id, packed, time) {
+    const [
+        readAt,
+        [businessName, tagline, photo, categories, plan, isSample],
+        [baseLabel, baseLat, baseLng, serviceRadiusMiles],
+        [ratingAvg, ratingCount, priceCents, priceUnit],
+        nextOpenDate,
+    ] = JSON.parse(packed);
+    if (Math.abs(time - readAt) >= CARD_LIFETIME) return undefined;
+    const lowestRate = { priceCents, priceUnit };
+    return {
+        id,
+        businessName,
+        tagline,
+        photo,
+        categories,
+        plan,
+        baseLabel,
+        baseLat,
+        baseLng,
+        serviceRadiusMiles,
+        ratingAvg,
+        ratingCount,
+        lowestRate,
+        nextOpenDate,
+        isSample,
+        distanceMiles: null,
+    };
+}
 
 /** What search shows of each provider, with the recently shown ones kept in memory. */
 export function createCards({ db, clock }) {
-    // An entry is made before its query runs, so forgetting a provider also discards an answer that is on its way.
-    const entries = new LRUCache({ max: REMEMBERED_CARDS, ttl: CARD_LIFETIME, ttlResolution: SECOND });
+    const remembered = new LRUCache({ max: REMEMBERED_CARDS });
 
-    async function fill(unread, now) {
-        const rows = await db.rows(CARDS, [[...unread.keys()], now]);
-        for (const row of rows) unread.get(row.id).card = toCard(row);
+    /** Each id is marked before the query runs, so that forgetting one also discards an answer that is on its way. */
+    async function fetchPacked(ids, now) {
+        const mark = {};
+        for (const id of ids) remembered.set(id, mark);
+        const rows = await db.rows(CARDS, [ids, now]);
+        const packed = new Map(rows.map((row) => [row.id, pack(row, now.getTime())]));
+        for (const id of ids) if (remembered.peek(id) === mark) remembered.set(id, packed.get(id));
+        return packed;
     }
 
-    /** The cards in the order of `ids`, with undefined for a provider that has just gone. */
+    /** Cards that are the caller's to change, in the order of `ids`. One whose provider has just gone is left out. */
     async function read(ids) {
         const now = clock.now();
-        const unread = new Map();
-        const found = ids.map((id) => {
-            const known = entries.get(id);
-            if (known?.card && Math.abs(now.getTime() - known.readAt) < CARD_LIFETIME) return known;
-            const entry = { card: undefined, readAt: now.getTime() };
-            entries.set(id, entry);
-            unread.set(id, entry);
-            return entry;
-        });
-        if (unread.size > 0) await fill(unread, now);
-        return found.map(({ card }) => card);
+        const cardFrom = (packed, id) => typeof packed === 'string' && unpack(id, packed, now.getTime());
+        const cards = ids.map((id) => cardFrom(remembered.get(id), id));
+        const unknown = ids.filter((id, index) => !cards[index]);
+        if (unknown.length === 0) return cards;
+        const fetched = await fetchPacked(unknown, now);
+        return ids.map((id, index) => cards[index] || cardFrom(fetched.get(id), id)).filter(Boolean);
     }
 
-    return { read, forget: (providerId) => (providerId ? entries.delete(providerId) : entries.clear()) };
+    return { read, forget: (providerId) => (providerId ? remembered.delete(providerId) : remembered.clear()) };
 }

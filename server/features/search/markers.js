@@ -17,10 +17,10 @@ function absorb(group, count, latSum, lngSum, south, west, north, east) {
 
 function groupBySquare(listings, search, now, grid) {
     const groups = new Map();
-    listings.forEachMatch(search, now, (id, order, tieBreak, lat, realLng) => {
+    listings.forEachMatch(search, now, ({ id, lat, lng: realLng }) => {
         if (!grid.shows(lat, realLng)) return;
         const lng = grid.unwrap(realLng);
-        const square = grid.squareAt(grid.xOf(lng), grid.yOf(lat));
+        const square = grid.squareAt(lat, realLng);
         let group = groups.get(square);
         if (!group) {
             group = { id, realLng, count: 0, latSum: 0, lngSum: 0, south: lat, west: lng, north: lat, east: lng };
@@ -59,7 +59,7 @@ export async function markersInView({ listings, cards }, search, now) {
             const [lat, lng] = [rounded(latSum / count), rounded(wrapLng(lngSum / count))];
             return { lat, lng, count, bounds: { south, west, north, east } };
         }
-        const { businessName, lowestRate } = loners.find((card) => card?.id === id) ?? {};
+        const { businessName, lowestRate } = loners.find((card) => card.id === id) ?? {};
         return { lat: south, lng: realLng, count, businessName, lowestRate };
     });
 }

@@ -16,6 +16,7 @@ async function readAll(db) {
         rows.forEach(listings.add);
         last = rows[BATCH - 1]?.id;
     }
+    listings.sort();
     return listings;
 }
 
