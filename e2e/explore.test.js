@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { hold } from '../server/testing/arrange.js';
 import { expectAccessible, screenshot, seeText, shown, startProduct } from './harness/index.js';
 
 const product = startProduct({ empty: true });
@@ -137,7 +138,7 @@ test('location is used on a tap, and a denial leads back to typing', async (t) =
 });
 
 test('the last search and recent places are kept, and stand in for a search made with no signal', async (t) => {
-    await listNorthOf({ lat: 57.79, lng: -152.4072 }, 0, 'Kodiak Bear Camp');
+    await listNorthOf({ lat: 57.79, lng: -152.4072 }, 0, 'Kodiak Bear Camp', { bio: 'Skiffs and spike camps.' });
     const page = await openExplore(t);
     await searchTown(page, 'namibia', 'Namibia');
     await searchTown(page, 'kodiak', 'Kodiak, AK');
@@ -145,6 +146,7 @@ test('the last search and recent places are kept, and stand in for a search made
     await page.reload();
     await seeText(page, 'Under 1 mi away');
     assert.equal(await placeField(page).inputValue(), 'Kodiak, AK');
+    await page.waitForFunction(() => localStorage.getItem('packstring.cache')?.includes('Skiffs and spike camps.'));
 
     await page.context().setOffline(true);
     await seeText(page, 'You’re offline');
@@ -161,4 +163,13 @@ test('the last search and recent places are kept, and stand in for a search made
     await placeField(page).click();
     await shown(page.getByRole('button', { name: 'Namibia', exact: true })).click();
     assert.equal(await placeField(page).inputValue(), 'Namibia');
+});
+
+test('a hold that is still unpaid is offered on opening the app', async (t) => {
+    const pro = await listNorthOf({ lat: 10, lng: 10 }, 0, 'Plateau Camp');
+    const hunter = await product.arrange.hunter();
+    await hold(hunter, await pro.addSlot({ date: `${new Date().getFullYear() + 1}-10-09` }));
+    const page = await product.open(t, { as: hunter });
+    await button(page, 'Finish paying').click();
+    await page.waitForURL(/\/app\/bookings\//);
 });

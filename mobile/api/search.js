@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { usePagedQuery } from '../hooks/usePagedQuery';
 import { api } from './client';
 import { FLEETING } from './places';
+import { queryClient } from './queryClient';
 
 const paramsOf = ({ place, radius, categories }) => ({
     ...(place && { lat: place.lat, lng: place.lng, radius }),
@@ -27,4 +28,12 @@ export function useMarkers(search, view) {
         queryFn: ({ signal }) => api.get('/providers/map', { params, signal }).then(({ items }) => items),
         enabled: Boolean(view),
     });
+}
+
+/** Saves a profile that has not been opened, so that it opens with no signal. With one, it is still fetched afresh. */
+export async function saveProfileAhead(providerId) {
+    const queryKey = ['profile', 'public', providerId];
+    if (queryClient.getQueryData(queryKey)) return;
+    await queryClient.prefetchQuery({ queryKey, queryFn: () => api.get(`/providers/${providerId}`) });
+    await queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
 }

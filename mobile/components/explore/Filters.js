@@ -1,5 +1,6 @@
 import { CATEGORIES } from '@packstring/rules/categories';
 import { SEARCH_RADII_MILES } from '@packstring/rules/search';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { changeSearch, useSearch } from '../../stores/search';
@@ -23,13 +24,15 @@ const CATEGORY_ICONS = {
 export function Filters() {
     const { t } = useTranslation('explore');
     const { categories, radius } = useSearch((state) => state.search);
+    // A category that was chosen earlier comes first, or it could filter the results from out of sight.
+    const [inOrder] = useState(() => [...new Set([...categories, ...CATEGORIES])]);
     return (
         <Stack gap="none">
             <ChipGroup
                 multiple
                 scroll
                 label={t('filters.categories')}
-                options={CATEGORIES.map((value) => ({
+                options={inOrder.map((value) => ({
                     value,
                     label: t(`categories.${value}`),
                     icon: CATEGORY_ICONS[value],

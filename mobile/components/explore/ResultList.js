@@ -2,8 +2,8 @@ import { useScrollToTop } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FinishPaying } from '../booking/FinishPaying';
 import { Row } from '../Layout';
-import { NoticeBox } from '../NoticeBox';
 import { PagedList } from '../PagedList';
 import { SkeletonCards } from '../Skeleton';
 import { Text } from '../Text';
@@ -11,6 +11,7 @@ import { Destinations } from './Destinations';
 import { Filters } from './Filters';
 import { NoResults } from './NoResults';
 import { ProviderCard } from './ProviderCard';
+import { StandingInNote } from './StandingInNote';
 import { styles } from './styles/Results.styles';
 
 export function ResultList({ search, results: { query, shown, isStandingIn }, onOpen }) {
@@ -24,15 +25,10 @@ export function ResultList({ search, results: { query, shown, isStandingIn }, on
 
     const header = (
         <>
+            <FinishPaying />
             <Filters />
             {!search.place && search.categories.length === 0 && !isStandingIn && <Destinations />}
-            {isStandingIn && (
-                <NoticeBox
-                    tone="waiting"
-                    icon="cloud-offline"
-                    message={t('results.standingIn', { place: shown.place?.label ?? t('results.allAreas') })}
-                />
-            )}
+            {isStandingIn && <StandingInNote search={shown} />}
             {total > 0 && (
                 <Row spread wrap align="baseline">
                     <Text variant="title" heading aria-live="polite">

@@ -6,13 +6,14 @@ import { View } from 'react-native';
 
 import { useMarkers } from '../../api/search';
 import { useOnline } from '../../hooks/useOnline';
-import { AreaMap, frameAround, frameMovedTo, frameOf, HOME_FRAME, markerKey } from '../map';
+import { AreaMap, frameAround, frameMovedTo, frameOf, HOME_FRAME, markerKey, withMargins } from '../map';
 import { NoticeBox } from '../NoticeBox';
 import { useReportAge } from '../OfflineStrip';
 import { Text } from '../Text';
 import { Filters } from './Filters';
 import { noResultsTitle, widerSearch } from './NoResults';
 import { PinCards } from './PinCards';
+import { StandingInNote } from './StandingInNote';
 import { styles } from './styles/Results.styles';
 
 // Providers based outside the circle match too when they travel into it.
@@ -32,11 +33,6 @@ function frameForSearch({ place, radius, categories }, listed) {
     return frameOf([centre, ...spread]);
 }
 
-const cornersOf = ({ south, west, north, east }) => [
-    { lat: south, lng: west },
-    { lat: north, lng: east },
-];
-
 /** With no signal, the pins are those of the saved list. */
 function pinsOf(listed) {
     const pins = new Map();
@@ -49,7 +45,7 @@ function pinsOf(listed) {
     return [...pins.values()];
 }
 
-export function ResultMap({ results: { query, shown: search }, onOpen }) {
+export function ResultMap({ results: { query, shown: search, isStandingIn }, onOpen }) {
     const { t } = useTranslation('explore');
     const online = useOnline();
     const [view, setView] = useState(null);
@@ -63,7 +59,7 @@ export function ResultMap({ results: { query, shown: search }, onOpen }) {
     if (framed.subject !== subject) setFocus({ subject, frame: frameForSearch(search, listed) });
 
     function select(marker) {
-        if (marker?.bounds) return setFocus({ subject, frame: frameOf(cornersOf(marker.bounds)) });
+        if (marker?.bounds) return setFocus({ subject, frame: withMargins(marker.bounds) });
         // The pin's card would cover the lower part of the map.
         const isLow = marker && view && marker.lat < view.south + 0.45 * (view.north - view.south);
         setFocus({ subject, frame: isLow ? frameMovedTo(view, marker, 0.9) : frame, pin: marker });
@@ -74,6 +70,7 @@ export function ResultMap({ results: { query, shown: search }, onOpen }) {
         <>
             <View style={styles.mapFilters}>
                 <Filters />
+                {isStandingIn && <StandingInNote search={search} />}
             </View>
             <View style={styles.map}>
                 <AreaMap

@@ -30,13 +30,18 @@ export function frameAround(point, miles) {
     return frameAt(point, tall, tall / Math.cos(point.lat * RADIANS));
 }
 
-/** A frame around all these points, with room at its edges for their markers. */
+/** The frame with room at its edges for markers. */
+export function withMargins(frame) {
+    const roomy = (span) => Math.max(span * 1.8, 0.02);
+    return frameAt(middleOf(frame), roomy(frame.north - frame.south), roomy(frame.east - frame.west));
+}
+
+/** A frame around all these points, taking the shorter way round the globe from the first. */
 export function frameOf(points) {
     const lats = points.map(({ lat }) => lat);
-    const lngs = points.map(({ lng }) => lng);
+    const lngs = points.map(({ lng }) => wrapLng(lng, points[0].lng));
     const [south, north, west, east] = [Math.min(...lats), Math.max(...lats), Math.min(...lngs), Math.max(...lngs)];
-    const roomy = (span) => Math.max(span * 1.8, 0.02);
-    return frameAt(middleOf({ south, west, north, east }), roomy(north - south), roomy(east - west));
+    return withMargins({ south, west, north, east });
 }
 
 export const regionOfFrame = (frame) => ({

@@ -1,2 +1,2 @@
 export { AreaMap } from './AreaMap';
-export { frameAround, frameMovedTo, frameOf, HOME_FRAME, markerKey } from './frames';
+export { frameAround, frameMovedTo, frameOf, HOME_FRAME, markerKey, withMargins } from './frames';

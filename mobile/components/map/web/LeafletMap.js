@@ -22,7 +22,7 @@ const pointOf = ({ lat, lng }) => ({ lat, lng: wrapLng(lng) });
 
 function openMap(element, still) {
     const map = createMap(element, {
-        minZoom: 1,
+        minZoom: 0,
         maxZoom: 13,
         zoomSnap: 0.25,
         zoomControl: false,
