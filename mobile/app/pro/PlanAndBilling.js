@@ -1,5 +1,53 @@
-import { Screen } from '../../components';
+import { useTranslation } from 'react-i18next';
+
+import { invalidate } from '../../api/queryClient';
+import { Button, OfflineNote, Screen, Section } from '../../components';
+import { WithProfile } from '../../components/business/WithProfile';
+import { BillingHistory } from '../../components/plans/BillingHistory';
+import { NextSteps } from '../../components/plans/NextSteps';
+import { OpenChargeNotice } from '../../components/plans/OpenChargeNotice';
+import { PlanAdviser } from '../../components/plans/PlanAdviser';
+import { PlanCards } from '../../components/plans/PlanCards';
+import { PlanDesk } from '../../components/plans/PlanDesk';
+import { RenewalBox } from '../../components/plans/RenewalBox';
+
+const canCancel = ({ subscriptionStatus, endsAt }) =>
+    subscriptionStatus === 'past_due' || (subscriptionStatus === 'active' && !endsAt);
+
+function Billing(desk) {
+    const { t } = useTranslation('plans');
+    return (
+        <>
+            <OfflineNote message={t('offline')} />
+            <RenewalBox {...desk} />
+            <OpenChargeNotice {...desk} />
+            <NextSteps status={desk.status} />
+            <Section title={t('cards.title')} icon="ribbon-outline">
+                <PlanCards {...desk} />
+            </Section>
+            <PlanAdviser plans={desk.plans} />
+            <BillingHistory />
+            {canCancel(desk.status) && (
+                <Button
+                    needsSignal
+                    variant="dangerQuiet"
+                    label={t('cancelPlan')}
+                    onPress={() => desk.onRequest({ action: 'cancel' })}
+                />
+            )}
+        </>
+    );
+}
 
 export default function PlanAndBilling() {
-    return <Screen title="PlanAndBilling" />;
+    const { t } = useTranslation('plans');
+    return (
+        <WithProfile title={t('title')}>
+            {() => (
+                <Screen title={t('title')} onRefresh={() => invalidate('billing')}>
+                    <PlanDesk>{(desk) => <Billing {...desk} />}</PlanDesk>
+                </Screen>
+            )}
+        </WithProfile>
+    );
 }
