@@ -15,8 +15,6 @@ const UNCOMPILED = [
     '@gorhom',
     '@shopify',
     'gifted-charts',
-    'supercluster',
-    'kdbush',
 ];
 
 function projectFor(platform) {

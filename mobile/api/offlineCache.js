@@ -2,9 +2,14 @@ import { DAY } from '@packstring/rules/durations';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 
+import { useSession } from '../stores/session';
+
 // Android reads back about 2 MB from one key, and holds 6 MB in all.
-export const BUDGET_BYTES = 1_500_000;
+const BUDGET_BYTES = 1_500_000;
 const PAGES_KEPT = 5;
+
+const isWorthSaving = ({ state, meta }) =>
+    state.data !== undefined && state.error?.status !== 404 && meta?.persist !== false;
 
 const isBooking = ({ queryKey }) => queryKey[0] === 'bookings';
 
@@ -50,7 +55,7 @@ export const persistOptionsFor = (userId, version) => ({
     maxAge: 90 * DAY,
     dehydrateOptions: {
         shouldDehydrateMutation: () => false,
-        shouldDehydrateQuery: ({ state, meta }) =>
-            state.data !== undefined && state.error?.status !== 404 && meta?.persist !== false,
+        // Emptying the cache on sign-out saves it again after each query that goes, with the rest still in it.
+        shouldDehydrateQuery: (query) => useSession.getState().user?.id === userId && isWorthSaving(query),
     },
 });

@@ -2,9 +2,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { QueryClient } from '@tanstack/react-query';
 import { persistQueryClientRestore, persistQueryClientSave } from '@tanstack/react-query-persist-client';
 
+import { useSession } from '../stores/session';
 import { persistOptionsFor } from './offlineCache';
 
 const ANDROID_KEY_LIMIT = 2_000_000;
+
+beforeAll(() => useSession.setState({ user: { id: 'hunter' } }));
 
 const newClient = () => new QueryClient({ defaultOptions: { queries: { gcTime: Infinity, retry: false } } });
 
