@@ -1,7 +1,17 @@
 import { formatCents } from '@packstring/rules/money';
 import { t } from 'i18next';
 
-import { formatDay, formatSpan } from './format';
+import { formatDateTime, formatDay, formatSpan } from './format';
+
+const DAY_OR_TIME = /\w{3}, \w{3} \d+(, \d{4})?|\d+:\d\d [AP]M( [A-Z]\S+)?/g;
+
+/** Lets a line break between a day and a time, and never inside one. */
+const unbroken = (text) => text.replace(DAY_OR_TIME, (part) => part.replaceAll(' ', '\u00a0'));
+
+export const formatSlot = (slot, timeZone) => unbroken(formatSpan(slot, timeZone));
+
+/** With no zone, in the phone's own. */
+export const formatDeadline = (instant, timeZone) => unbroken(formatDateTime(instant, timeZone));
 
 /** `3 people` or `2 items` */
 export const formatParty = ({ priceUnit, quantity }) =>
@@ -9,8 +19,8 @@ export const formatParty = ({ priceUnit, quantity }) =>
 
 /** The times of a booking's one slot, or how many days it has and their first and last. */
 export function formatWhen({ lines, timeZone }) {
-    if (lines.length === 1) return formatSpan(lines[0], timeZone);
-    const [first, last] = [lines[0], lines.at(-1)].map(({ start }) => formatDay(start, timeZone));
+    if (lines.length === 1) return formatSlot(lines[0], timeZone);
+    const [first, last] = [lines[0], lines.at(-1)].map(({ start }) => unbroken(formatDay(start, timeZone)));
     return t('hunter:daysBetween', { count: lines.length, first, last });
 }
 

@@ -10,6 +10,7 @@ import { PaymentSheet } from '../../components/payment';
 import { ProviderState } from '../../components/profile';
 import { useCheckout } from '../../hooks/useCheckout';
 import { useDraft } from '../../hooks/useDraft';
+import { useScrollPast } from '../../hooks/useScrollPast';
 import { useCalendarWatch } from '../../hooks/useSocket';
 import { changeDraft, clearDraft } from '../../stores/drafts';
 import { useUser } from '../../stores/session';
@@ -20,6 +21,7 @@ export default function Booking({ navigation, route }) {
     const query = useProvider(providerId);
     const { listing, isOwn } = listingOf(query, useUser());
     const draft = useDraft(isOwn ? undefined : listing);
+    const { scrollRef, onLayout, scrollPast } = useScrollPast();
     const [isPicking, setPicking] = useState(false);
     if (draft?.slots.length === 0 && !isPicking) setPicking(true);
     useCalendarWatch(draft && providerId);
@@ -45,6 +47,7 @@ export default function Booking({ navigation, route }) {
     function chooseAgain() {
         draft?.dropLostSlots();
         setPicking(true);
+        scrollPast();
     }
 
     const toProfile = {
@@ -56,6 +59,7 @@ export default function Booking({ navigation, route }) {
         <Screen
             compact
             title={t('booking.title')}
+            scrollRef={scrollRef}
             footer={
                 draft && (
                     <PayBar draft={draft} timeZone={listing.timeZone} checkout={checkout} onChooseAgain={chooseAgain} />
@@ -65,7 +69,13 @@ export default function Booking({ navigation, route }) {
             <ProviderState query={query}>
                 {(provider) =>
                     draft ? (
-                        <DraftForm provider={provider} draft={draft} isPicking={isPicking} onPicking={setPicking} />
+                        <DraftForm
+                            provider={provider}
+                            draft={draft}
+                            isPicking={isPicking}
+                            onPicking={setPicking}
+                            onLayoutAboveDates={onLayout}
+                        />
                     ) : (
                         <EmptyState
                             icon="calendar-clear-outline"

@@ -1,4 +1,3 @@
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { invalidate } from '../../api/queryClient';
@@ -14,10 +13,11 @@ import {
     IdentityCard,
     PreviewNote,
     ProviderState,
+    ServiceArea,
     ServiceList,
 } from '../../components/profile';
-import { space } from '../../constants/theme';
 import { useDraft } from '../../hooks/useDraft';
+import { useScrollPast } from '../../hooks/useScrollPast';
 import { useCalendarWatch } from '../../hooks/useSocket';
 import { useUser } from '../../stores/session';
 
@@ -27,13 +27,12 @@ export default function ProviderProfile({ navigation, route }) {
     const query = useProvider(providerId);
     const { listing, isOwn } = listingOf(query, useUser());
     const draft = useDraft(listing);
-    const scroller = useRef(null);
-    const heightAboveCalendar = useRef(0);
+    const { scrollRef, onLayout, scrollPast } = useScrollPast();
     useCalendarWatch(draft && providerId);
 
     function seeDates(serviceId) {
         if (serviceId) draft?.chooseService(serviceId);
-        scroller.current.scrollTo({ y: heightAboveCalendar.current + space.xl });
+        scrollPast();
     }
 
     const book = () => navigation.navigate('Booking', { providerId });
@@ -41,7 +40,7 @@ export default function ProviderProfile({ navigation, route }) {
         <Screen
             compact
             title={listing?.businessName ?? t('profile.title')}
-            scrollRef={scroller}
+            scrollRef={scrollRef}
             onRefresh={() => invalidate('profile', 'calendar')}
             footer={
                 draft && <BookBar provider={listing} draft={draft} isOwn={isOwn} onSeeDates={seeDates} onBook={book} />
@@ -50,7 +49,7 @@ export default function ProviderProfile({ navigation, route }) {
             <ProviderState query={query}>
                 {(provider) => (
                     <>
-                        <Stack onLayout={(event) => (heightAboveCalendar.current = event.nativeEvent.layout.height)}>
+                        <Stack onLayout={onLayout}>
                             {isOwn && <PreviewNote listed={provider.listed} />}
                             <FinishPaying providerId={providerId} />
                             <Gallery provider={provider} />
@@ -58,6 +57,7 @@ export default function ProviderProfile({ navigation, route }) {
                                 {!isOwn && <MessageButton providerId={providerId} />}
                             </IdentityCard>
                             <About bio={provider.bio} />
+                            <ServiceArea provider={provider} />
                             <ServiceList services={provider.services} onSeeDates={draft && seeDates} />
                         </Stack>
                         {draft && <Availability provider={provider} draft={draft} />}

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { tones } from '../../constants/theme';
 import { useBookingStatus } from '../../hooks/useBookingStatus';
-import { formatParty, formatWhen } from '../../utils/bookingText';
-import { formatDateTime } from '../../utils/format';
+import { formatDeadline, formatParty, formatWhen } from '../../utils/bookingText';
 import { Card, InfoRow, Row, Stack, Text } from '..';
 import { Counterpart } from './Counterpart';
 import { STATUS_LOOKS, StatusBadge } from './StatusBadge';
@@ -23,7 +22,7 @@ function Outlook({ booking, status, now, timeLeft }) {
     if (status !== 'confirmed') return null;
     if (!isRefundable(refundDeadline, now))
         return <InfoRow icon="lock-closed-outline" text={t('policy.nonRefundable')} />;
-    const deadline = formatDateTime(refundDeadline, timeZone);
+    const deadline = formatDeadline(refundDeadline, timeZone);
     return <InfoRow icon="shield-checkmark-outline" text={t('policy.freeUntil', { deadline })} />;
 }
 

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { formatParty } from '../../utils/bookingText';
-import { formatSpan } from '../../utils/format';
+import { formatParty, formatSlot } from '../../utils/bookingText';
 import { Card, Panel, Text } from '..';
 
 function Fact({ label, text }) {
@@ -22,7 +21,7 @@ export function BookingFacts({ booking, children }) {
             <Panel label={t('detail.when')}>
                 {booking.lines.map((line) => (
                     <Text key={line.slotId} variant="strong">
-                        {formatSpan(line, booking.timeZone)}
+                        {formatSlot(line, booking.timeZone)}
                     </Text>
                 ))}
             </Panel>

@@ -2,39 +2,43 @@ import { refundDeadlineFor } from '@packstring/rules/bookingStates';
 import { useTranslation } from 'react-i18next';
 
 import { formatDuration, formatRate } from '../../utils/format';
-import { Button, Card, Input, Section, Text } from '..';
+import { Card, Input, Section, Stack, Text } from '..';
 import { Field } from '../form';
-import { Inclusions } from '../profile';
+import { Disclosure, Inclusions } from '../profile';
 import { ChosenSlots, DraftCalendar, PartyStepper, ServicePills } from '../slots';
 import { BookingReceipt } from './BookingReceipt';
 import { Counterpart } from './Counterpart';
 import { Policy } from './Policy';
 
 /** Everything that goes into an order, then its price and its policy. The calendar shows while `isPicking`. */
-export function DraftForm({ provider, draft, isPicking, onPicking }) {
+export function DraftForm({ provider, draft, isPicking, onPicking, onLayoutAboveDates }) {
     const { t } = useTranslation('hunter');
     const { service, slots, problems } = draft;
     const { id: providerId, businessName, photos, timeZone } = provider;
     const preview = { ...draft, serviceTitle: service.title, priceUnit: service.priceUnit };
     const calendarSwitch = slots.length > 0 && (
-        <Button
-            label={t(isPicking ? 'booking.hideCalendar' : 'booking.changeDates')}
-            variant="link"
-            aria-expanded={isPicking}
-            onPress={() => onPicking(!isPicking)}
+        <Disclosure
+            isOpen={isPicking}
+            onChange={onPicking}
+            show={t('booking.changeDates')}
+            hide={t('booking.hideCalendar')}
         />
     );
     return (
         <>
-            <Card>
-                <Counterpart booking={{ providerId, businessName, photoUrl: photos[0], serviceTitle: service.title }} />
-                <Text variant="strong" color="primary">
-                    {formatRate(service.priceCents, service.priceUnit)} · {formatDuration(service.durationHours)}
-                </Text>
-                <Inclusions service={service} />
-            </Card>
-            <ServicePills services={provider.services} draft={draft} />
-            <PartyStepper draft={draft} />
+            <Stack onLayout={onLayoutAboveDates}>
+                <Card>
+                    <Counterpart
+                        booking={{ providerId, businessName, photoUrl: photos[0], serviceTitle: service.title }}
+                    />
+                    <Text variant="strong" color="primary">
+                        {formatRate(service.priceCents, service.priceUnit)} · {formatDuration(service.durationHours)}
+                    </Text>
+                    <Inclusions service={service} />
+                </Card>
+                <ServicePills services={provider.services} draft={draft} />
+                <PartyStepper draft={draft} />
+            </Stack>
             <Section title={t('booking.dates')} icon="calendar-outline" action={calendarSwitch}>
                 {isPicking && <DraftCalendar draft={draft} timeZone={timeZone} />}
                 {slots.length > 0 && (

@@ -4,7 +4,7 @@ import moment from 'moment';
 import { useTranslation } from 'react-i18next';
 
 import { useServerNow } from '../../hooks/useServerNow';
-import { formatDateTime } from '../../utils/format';
+import { formatDeadline } from '../../utils/bookingText';
 import { NoticeBox } from '..';
 
 /** The cancellation policy as it applies now, with its deadline in the provider's zone and in the phone's. */
@@ -17,14 +17,14 @@ export function Policy({ refundDeadline, timeZone, brief }) {
     }
     const isElsewhere = moment(refundDeadline).utcOffset() !== inZone(refundDeadline, timeZone).utcOffset();
     const sentences = [
-        isElsewhere && t('policy.yourTime', { deadline: formatDateTime(refundDeadline) }),
+        isElsewhere && t('policy.yourTime', { deadline: formatDeadline(refundDeadline) }),
         !brief && t('policy.afterwards'),
     ];
     return (
         <NoticeBox
             tone="good"
             icon="shield-checkmark"
-            title={t('policy.freeUntil', { deadline: formatDateTime(refundDeadline, timeZone) })}
+            title={t('policy.freeUntil', { deadline: formatDeadline(refundDeadline, timeZone) })}
             message={sentences.filter(Boolean).join(' ')}
         />
     );

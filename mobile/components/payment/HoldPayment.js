@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useBookingStatus } from '../../hooks/useBookingStatus';
 import { useGivingUp } from '../../hooks/useCancelling';
 import { orderOf } from '../../hooks/useCheckout';
-import { formatWhen } from '../../utils/bookingText';
+import { formatParty, formatWhen } from '../../utils/bookingText';
 import { Button, NoticeBox, OfflineNote, Stack, Text } from '..';
 import { BookingReceipt, Policy, RefundNote } from '../booking';
 import { endingOf } from '../booking/Standing';
@@ -67,7 +67,7 @@ export function HoldPayment({ hold, paying, checkout, onChooseAgain }) {
             <Stack gap="none">
                 <Text variant="cardTitle">{hold.businessName}</Text>
                 <Text variant="small" color="secondary">
-                    {formatWhen(hold)}
+                    {formatWhen(hold)} · {formatParty(hold)}
                 </Text>
             </Stack>
             <BookingReceipt booking={hold} />

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Section, Text } from '..';
-import { styles } from './styles/About.styles';
+import { Section, Text } from '..';
+import { Disclosure } from './Disclosure';
 
 const LONG_BIO = 420;
 
@@ -17,12 +17,11 @@ export function About({ bio }) {
                 {bio}
             </Text>
             {isLong && (
-                <Button
-                    label={t(expanded ? 'profile.readLess' : 'profile.readMore')}
-                    variant="link"
-                    aria-expanded={expanded}
-                    onPress={() => setExpanded(!expanded)}
-                    style={styles.more}
+                <Disclosure
+                    isOpen={expanded}
+                    onChange={setExpanded}
+                    show={t('profile.readMore')}
+                    hide={t('profile.readLess')}
                 />
             )}
         </Section>

@@ -3,17 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { formatCategories } from '../../utils/format';
 import { Badge, Card, InfoRow, PlanBadge, Rating, Row, Stack, Text } from '..';
 
-/** Where the provider works, and the licence that they state. */
-export function ProviderFacts({ provider: { baseLabel, serviceRadiusMiles, licenceNumber } }) {
+/** Where the provider is based, and the licence that they state. */
+export function ProviderFacts({ provider: { baseLabel, licenceNumber } }) {
     const { t } = useTranslation('hunter');
-    const radius = t('units.miles', { count: serviceRadiusMiles });
     return (
         <Stack gap="sm">
             {baseLabel ? <InfoRow icon="location-outline" text={t('profile.basedNear', { place: baseLabel })} /> : null}
-            <InfoRow
-                icon="navigate-outline"
-                text={t(serviceRadiusMiles > 0 ? 'profile.serviceArea' : 'profile.atBase', { radius })}
-            />
             {licenceNumber ? (
                 <InfoRow icon="document-text-outline" text={t('profile.licence', { number: licenceNumber })} />
             ) : null}

@@ -1,8 +1,10 @@
 export { About } from './About';
 export { Availability } from './Availability';
 export { BookBar } from './BookBar';
+export { Disclosure } from './Disclosure';
 export { Gallery } from './Gallery';
 export { IdentityCard, ProviderFacts } from './IdentityCard';
 export { PreviewNote } from './PreviewNote';
 export { ProviderState } from './ProviderState';
+export { ServiceArea } from './ServiceArea';
 export { Inclusions, ServiceCard, ServiceList } from './ServiceList';

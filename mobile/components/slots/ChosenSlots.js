@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { formatDay, formatSpan } from '../../utils/format';
+import { formatSlot } from '../../utils/bookingText';
+import { formatDay } from '../../utils/format';
 import { formatRoom } from '../../utils/slotDays';
 import { Card, IconButton, IconTile, Row, Stack, Text } from '..';
 
@@ -17,7 +18,7 @@ export function ChosenSlots({ draft, timeZone }) {
                         tone={slot.barrier ? 'danger' : 'info'}
                     />
                     <Stack gap="none" fill>
-                        <Text variant="strong">{formatSpan(slot, timeZone)}</Text>
+                        <Text variant="strong">{formatSlot(slot, timeZone)}</Text>
                         <Text variant="small" color={slot.barrier ? 'danger' : 'secondary'}>
                             {formatRoom(slot)}
                         </Text>

@@ -2,7 +2,8 @@ import { formatCents } from '@packstring/rules/money';
 import { rateOf } from '@packstring/rules/pricing';
 import { useTranslation } from 'react-i18next';
 
-import { formatDay, formatSpan, formatTime, zoneLabel } from '../../utils/format';
+import { formatSlot } from '../../utils/bookingText';
+import { formatDay, formatTime, zoneLabel } from '../../utils/format';
 import { formatRoom } from '../../utils/slotDays';
 import { Icon, Stack, Text, Touchable } from '..';
 import { styles } from './styles/DaySlots.styles';
@@ -12,7 +13,7 @@ const ICONS = { checkbox: ['square-outline', 'checkbox'], radio: ['radio-button-
 const hoursOf = (slot, timeZone) =>
     slot.from === slot.to
         ? `${formatTime(slot.start, timeZone)} – ${formatTime(slot.end, timeZone)} ${zoneLabel(slot.end, timeZone)}`
-        : formatSpan(slot, timeZone);
+        : formatSlot(slot, timeZone);
 
 /** The slots of a day that has several, to choose from. */
 export function DaySlots({ date, slots, service, timeZone, onToggle }) {

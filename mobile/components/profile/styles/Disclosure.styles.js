@@ -3,5 +3,5 @@ import { StyleSheet } from 'react-native';
 import { space } from '../../../constants/theme';
 
 export const styles = StyleSheet.create({
-    more: { alignSelf: 'flex-start', marginVertical: -space.md, paddingHorizontal: 0 },
+    link: { alignSelf: 'flex-start', marginVertical: -space.sm, paddingHorizontal: 0 },
 });
