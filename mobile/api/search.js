@@ -4,6 +4,7 @@ import { usePagedQuery } from '../hooks/usePagedQuery';
 import { api } from './client';
 import { FLEETING } from './places';
 import { queryClient } from './queryClient';
+import { providerQuery } from './storefront';
 
 const paramsOf = ({ place, radius, categories }) => ({
     ...(place && { lat: place.lat, lng: place.lng, radius }),
@@ -32,8 +33,8 @@ export function useMarkers(search, view) {
 
 /** Saves a profile that has not been opened, so that it opens with no signal. With one, it is still fetched afresh. */
 export async function saveProfileAhead(providerId) {
-    const queryKey = ['profile', 'public', providerId];
+    const { queryKey, queryFn } = providerQuery(providerId);
     if (queryClient.getQueryData(queryKey)) return;
-    await queryClient.prefetchQuery({ queryKey, queryFn: () => api.get(`/providers/${providerId}`) });
+    await queryClient.prefetchQuery({ queryKey, queryFn });
     await queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
 }

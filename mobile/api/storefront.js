@@ -3,9 +3,13 @@ import { useQueries, useQuery } from '@tanstack/react-query';
 import { monthRange } from '../utils/calendarDates';
 import { api } from './client';
 
+export const providerQuery = (providerId) => ({
+    queryKey: ['profile', 'public', providerId],
+    queryFn: () => api.get(`/providers/${providerId}`),
+});
+
 /** A provider as hunters see it, with its services. */
-export const useProvider = (providerId) =>
-    useQuery({ queryKey: ['profile', 'public', providerId], queryFn: () => api.get(`/providers/${providerId}`) });
+export const useProvider = (providerId) => useQuery(providerQuery(providerId));
 
 /** What `useProvider` found, unless the provider has since been hidden, and whether it is this user's own business. */
 export function listingOf({ data, error }, user) {
