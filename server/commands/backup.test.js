@@ -95,7 +95,8 @@ test(`a backup restores the ${usualKind} database exactly`, async (t) => {
     await t.test('a damaged or foreign file restores nothing', async (t) => {
         const target = await newDatabase(t, usualKind);
         const whole = readFileSync(file);
-        const withoutEnd = gzipSync(String(gunzipSync(whole)).replace(/[^\n]*\n$/, ''));
+        const lines = gunzipSync(whole);
+        const withoutEnd = gzipSync(lines.subarray(0, lines.lastIndexOf('\n', -2) + 1));
         for (const bytes of [whole.subarray(0, -4), withoutEnd, 'SELECT 1;']) {
             writeFileSync(file, bytes);
             await assertFails(target.run('restore', file), /^This is not a whole Packstring backup/);

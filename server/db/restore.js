@@ -1,4 +1,3 @@
-import { createInterface } from 'node:readline';
 import { pipeline } from 'node:stream';
 import { createGunzip } from 'node:zlib';
 
@@ -10,10 +9,15 @@ import { inTransaction } from './pool.js';
 
 const unusable = (cause) => new SetupError(`This is not a whole Packstring backup (${cause}). Nothing was restored.`);
 
+// Not readline, which reads ahead of the database without regard to how long the lines are.
 async function* entriesOf(input) {
     try {
-        for await (const line of createInterface({ input: pipeline(input, createGunzip(), () => {}) })) {
-            yield { ...JSON.parse(line) };
+        let unfinished = '';
+        for await (const text of pipeline(input, createGunzip(), () => {}).setEncoding('utf8')) {
+            const lines = text.split('\n');
+            lines[0] = unfinished + lines[0];
+            unfinished = lines.pop();
+            for (const line of lines) yield { ...JSON.parse(line) };
         }
     } catch (error) {
         throw unusable(error.message);
