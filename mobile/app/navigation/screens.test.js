@@ -31,15 +31,22 @@ function visitorOf(name, path) {
     return /^(pro\/|business)/.test(path) ? people.pro : people.hunter;
 }
 
+/** One answer may draw a part that asks for another, so loading is over only after several quiet looks in a row. */
+async function untilLoaded() {
+    let quietLooks = 0;
+    await waitFor(() => {
+        const busy = queryClient.isFetching() > 0 || screen.queryAllByRole('progressbar').length > 0;
+        quietLooks = busy ? 0 : quietLooks + 1;
+        expect(quietLooks).toBeGreaterThan(4);
+    });
+}
+
 // A screen that throws, or that React or a library warns about, writes to the console.
 test.each(SCREENS)('%s opens from its link and loads with no error', async (name, { path, component }) => {
     await component.preload?.();
     const logged = jest.spyOn(console, 'error').mockClear();
     await openApp({ as: visitorOf(name, path), path: `/app/${path.replace(/:(\w+)/, (_, param) => ids[param])}` });
-    await waitFor(() => {
-        expect(queryClient.isFetching()).toBe(0);
-        expect(screen.queryAllByRole('progressbar')).toHaveLength(0);
-    });
+    await untilLoaded();
     expect(navigationRef.getCurrentRoute().name).toBe(name);
     expect(screen.queryByText('This didn’t load')).toBeNull();
     expect(logged).not.toHaveBeenCalled();
