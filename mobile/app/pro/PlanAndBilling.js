@@ -1,5 +1,7 @@
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { usePlanStatus } from '../../api/billing';
 import { invalidate } from '../../api/queryClient';
 import { Button, OfflineNote, Screen, Section } from '../../components';
 import { WithProfile } from '../../components/business/WithProfile';
@@ -41,10 +43,18 @@ function Billing(desk) {
 
 export default function PlanAndBilling() {
     const { t } = useTranslation('plans');
+    const scrollRef = useRef(null);
+    const { plan, nextPlan, endsAt, openCharge } = usePlanStatus().data ?? {};
+
+    // A change is asked for far down the screen, and its result and next steps are at the top.
+    useEffect(() => {
+        scrollRef.current?.scrollTo({ y: 0, animated: false });
+    }, [plan, nextPlan, endsAt, openCharge?.plan]);
+
     return (
         <WithProfile title={t('title')}>
             {() => (
-                <Screen title={t('title')} onRefresh={() => invalidate('billing')}>
+                <Screen title={t('title')} scrollRef={scrollRef} onRefresh={() => invalidate('billing')}>
                     <PlanDesk>{(desk) => <Billing {...desk} />}</PlanDesk>
                 </Screen>
             )}

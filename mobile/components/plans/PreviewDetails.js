@@ -19,7 +19,11 @@ export function PreviewDetails({ preview, request, plans }) {
     const next = after.subscriptionStatus === 'past_due' ? t('stillOwed') : t('nextCharge', { date });
     return (
         <>
-            <Receipt lines={chargeCents > 0 ? [line] : []} totalLabel={t('today')} totalCents={chargeCents}>
+            <Receipt
+                lines={[chargeCents > 0 ? line : { label: t('free'), cents: 0 }]}
+                totalLabel={t('today')}
+                totalCents={chargeCents}
+            >
                 {after.renewsAt ? (
                     <InfoRow text={next} value={formatCents(after.renewalCents)} />
                 ) : (
