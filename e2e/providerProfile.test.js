@@ -69,11 +69,11 @@ test('a day with several slots lists them, and the full one cannot be chosen', a
 
     await calendarDay(page, DAY_OUT, '2 times from $400').click();
     assert.equal(await page.getByRole('radio', { name: /^6:00 AM/ }).isDisabled(), true);
+    await expectAccessible(page);
+    await screenshot(page, 'profile-times');
     await page.getByRole('radio', { name: /^2:00 PM/ }).click();
     await seeText(page, 'Sat, Oct 9, 2:00 PM – 5:00 PM MDT');
     await calendarDay(page, DAY_OUT, '$450 flat').waitFor();
-    await expectAccessible(page);
-    await screenshot(page, 'profile-times');
 });
 
 test('with a block every night, a tap means the night that starts on that day', async (t) => {

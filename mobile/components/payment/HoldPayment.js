@@ -1,6 +1,7 @@
 import { formatCents } from '@packstring/rules/money';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { useBookingStatus } from '../../hooks/useBookingStatus';
 import { useGivingUp } from '../../hooks/useCancelling';
@@ -12,6 +13,9 @@ import { endingOf } from '../booking/Standing';
 import { TestMoneyNote } from '../plans/TestMoneyNote';
 import { Countdown } from './Countdown';
 import { Outcome } from './Outcome';
+
+// On a shorter screen the receipt would push Pay out of sight, so it goes last.
+const FITS_RECEIPT = 700;
 
 /**
  * How the last attempt stands: `pending`, `declined`, `cancelled`, `unreachable` or `refused`, or null before the first.
@@ -55,6 +59,7 @@ export function HoldPayment({ hold, paying, checkout, onChooseAgain }) {
     const { data: answer, error } = paying.variables === hold.id ? paying : {};
     const attempt = useAttemptState(hold, answer);
     const givingUp = useGivingUp(hold, checkout.close);
+    const isShortScreen = useWindowDimensions().height < FITS_RECEIPT;
 
     // An attempt that was sent in time gets its answer before the clock has its say.
     const hasEnded = (status === 'failed' || error?.code === 'hold_expired') && !paying.isPending;
@@ -70,7 +75,7 @@ export function HoldPayment({ hold, paying, checkout, onChooseAgain }) {
                     {formatWhen(hold)} · {formatParty(hold)}
                 </Text>
             </Stack>
-            <BookingReceipt booking={hold} />
+            {!isShortScreen && <BookingReceipt booking={hold} />}
             <Policy brief refundDeadline={hold.refundDeadline} timeZone={hold.timeZone} />
             {error && <NoticeBox tone="danger" message={error.message} />}
             {attempt && !error && !paying.isPending && (
@@ -101,6 +106,7 @@ export function HoldPayment({ hold, paying, checkout, onChooseAgain }) {
                 disabled={paying.isPending}
                 onPress={givingUp.giveUp}
             />
+            {isShortScreen && <BookingReceipt booking={hold} />}
         </>
     );
 }

@@ -6,6 +6,7 @@ import { formatSlot } from '../../utils/bookingText';
 import { formatDay, formatTime, zoneLabel } from '../../utils/format';
 import { formatRoom } from '../../utils/slotDays';
 import { Icon, Stack, Text, Touchable } from '..';
+import { Sheet } from '../sheet';
 import { styles } from './styles/DaySlots.styles';
 
 const ICONS = { checkbox: ['square-outline', 'checkbox'], radio: ['radio-button-off', 'radio-button-on'] };
@@ -15,47 +16,46 @@ const hoursOf = (slot, timeZone) =>
         ? `${formatTime(slot.start, timeZone)} – ${formatTime(slot.end, timeZone)} ${zoneLabel(slot.end, timeZone)}`
         : formatSlot(slot, timeZone);
 
-/** The slots of a day that has several, to choose from. */
-export function DaySlots({ date, slots, service, timeZone, onToggle }) {
+/** A sheet with the slots of a day that has several, to choose from. */
+export function DaySlots({ date, slots, service, timeZone, onToggle, onClose }) {
     const { t } = useTranslation('hunter');
     const title = t('slots.timesOn', { day: formatDay(date) });
     const role = service.priceUnit === 'day' ? 'checkbox' : 'radio';
     return (
-        <Stack gap="sm" role={role === 'radio' ? 'radiogroup' : 'group'} aria-label={title}>
-            <Text variant="label" color="secondary" aria-live="polite">
-                {title}
-            </Text>
-            {slots.map((slot) => {
-                const disabled = Boolean(slot.barrier) && !slot.isChosen;
-                const color = disabled ? 'muted' : 'text';
-                return (
-                    <Touchable
-                        key={slot.id}
-                        role={role}
-                        aria-checked={slot.isChosen}
-                        disabled={disabled}
-                        onPress={() => onToggle(slot)}
-                        style={[styles.row, slot.isChosen && styles.chosen, disabled && styles.off]}
-                    >
-                        <Icon
-                            name={ICONS[role][Number(slot.isChosen)]}
-                            size={22}
-                            color={disabled ? 'outline' : 'primary'}
-                        />
-                        <Stack gap="none" fill>
-                            <Text variant="strong" color={color}>
-                                {hoursOf(slot, timeZone)}
+        <Sheet title={title} onClose={onClose}>
+            <Stack gap="sm" role={role === 'radio' ? 'radiogroup' : 'group'} aria-label={title}>
+                {slots.map((slot) => {
+                    const disabled = Boolean(slot.barrier) && !slot.isChosen;
+                    const color = disabled ? 'muted' : 'text';
+                    return (
+                        <Touchable
+                            key={slot.id}
+                            role={role}
+                            aria-checked={slot.isChosen}
+                            disabled={disabled}
+                            onPress={() => onToggle(slot)}
+                            style={[styles.row, slot.isChosen && styles.chosen, disabled && styles.off]}
+                        >
+                            <Icon
+                                name={ICONS[role][Number(slot.isChosen)]}
+                                size={22}
+                                color={disabled ? 'outline' : 'primary'}
+                            />
+                            <Stack gap="none" fill>
+                                <Text variant="strong" color={color}>
+                                    {hoursOf(slot, timeZone)}
+                                </Text>
+                                <Text variant="small" color="secondary">
+                                    {formatRoom(slot)}
+                                </Text>
+                            </Stack>
+                            <Text variant="amount" color={color}>
+                                {formatCents(rateOf(service, slot), { short: true })}
                             </Text>
-                            <Text variant="small" color="secondary">
-                                {formatRoom(slot)}
-                            </Text>
-                        </Stack>
-                        <Text variant="amount" color={color}>
-                            {formatCents(rateOf(service, slot), { short: true })}
-                        </Text>
-                    </Touchable>
-                );
-            })}
-        </Stack>
+                        </Touchable>
+                    );
+                })}
+            </Stack>
+        </Sheet>
     );
 }

@@ -23,22 +23,21 @@ function Months({ service, timeZone, quantity, chosen, onToggle, opensOn }) {
     const today = toLocalDate(useServerNow(MINUTE), timeZone);
     const thisMonth = today.slice(0, 7);
     const [month, setMonth] = useState(opensOn > today ? opensOn.slice(0, 7) : thisMonth);
-    const [tappedDate, setTappedDate] = useState(null);
+    const [listedDate, setListedDate] = useState(null);
     const query = useMonthOfSlots(service, month);
     const slots = useJudgedSlots(query.data ?? [], service, quantity);
     const days = layOutDays({ slots, chosenIds: chosen.map(({ id }) => id), service, timeZone });
-    const listed = tappedDate?.startsWith(month) ? days.on(tappedDate) : [];
-    const showsList = listed.length > 1;
 
     function pressDay(date) {
-        const options = days.optionsOn(date);
-        setTappedDate(date);
+        // Today, last night's block may still be on sale beside tonight's.
+        const options = date === today ? days.on(date) : days.optionsOn(date);
         if (options.length === 1) onToggle(options[0]);
+        else setListedDate(date);
     }
 
-    function describeDay(date) {
-        const day = days.describe(date);
-        return day && { ...day, outlined: showsList && date === tappedDate && !day.selected };
+    function chooseListed(slot) {
+        onToggle(slot);
+        setListedDate(null);
     }
 
     const legend = [
@@ -56,21 +55,21 @@ function Months({ service, timeZone, quantity, chosen, onToggle, opensOn }) {
                 maxMonth={addMonths(thisMonth, 12 * LIMITS.yearsAhead)}
                 today={today}
                 loading={query.isLoading}
-                describeDay={describeDay}
+                describeDay={days.describe}
                 onDayPress={pressDay}
             >
-                {showsList ? (
-                    <DaySlots
-                        date={tappedDate}
-                        slots={listed}
-                        service={service}
-                        timeZone={timeZone}
-                        onToggle={onToggle}
-                    />
-                ) : (
-                    <CalendarLegend items={legend.filter(Boolean)} />
-                )}
+                <CalendarLegend items={legend.filter(Boolean)} />
             </MonthCalendar>
+            {listedDate && (
+                <DaySlots
+                    date={listedDate}
+                    slots={days.on(listedDate)}
+                    service={service}
+                    timeZone={timeZone}
+                    onToggle={chooseListed}
+                    onClose={() => setListedDate(null)}
+                />
+            )}
             <QueryState query={query} skeleton={null}>
                 {() =>
                     slots.every(({ barrier }) => barrier) && (
