@@ -33,8 +33,9 @@ export function useMarkers(search, view) {
 
 /** Saves a profile that has not been opened, so that it opens with no signal. With one, it is still fetched afresh. */
 export async function saveProfileAhead(providerId) {
-    const { queryKey, queryFn } = providerQuery(providerId);
+    const { queryKey } = providerQuery(providerId);
     if (queryClient.getQueryData(queryKey)) return;
-    await queryClient.prefetchQuery({ queryKey, queryFn });
+    // `ahead` keeps this from counting as a view.
+    await queryClient.prefetchQuery({ queryKey, queryFn: () => api.get(`/providers/${providerId}?ahead=true`) });
     await queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
 }

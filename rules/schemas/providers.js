@@ -56,6 +56,9 @@ export const profileChanges = profile.partial();
 
 export const requiredWebsite = z.object({ websiteUrl: websiteUrl.refine(Boolean, 'Enter your website’s address.') });
 
+/** `ahead` marks a profile that the app saves for offline use before anyone has opened it. */
+export const profileQuery = z.object({ ahead: z.stringbool('Give true or false.').optional() });
+
 export const pointQuery = z.object({
     lat: z.coerce.number().pipe(degrees(90)),
     lng: z.coerce.number().pipe(degrees(180)),

@@ -62,6 +62,7 @@ test("views and taps count a person once in each of the provider's days, and nev
     const [pro, other] = [await server.professional({ plan: 'gold' }), await server.hunter()];
     const visit = (client) => Promise.all([client.get(pathOf(pro)), client.post(`${pathOf(pro)}/website-taps`)]);
     await Promise.all([visit(hunter), visit(hunter), visit(pro), other.get(pathOf(pro))]);
+    await (await server.hunter()).get(`${pathOf(pro)}?ahead=true`);
     // Still 30 September in Denver.
     await server.setClock('2027-10-01T05:59:59Z');
     await visit(hunter);

@@ -4,6 +4,7 @@ import {
     pointQuery,
     profile,
     profileChanges,
+    profileQuery,
     showcaseChanges,
 } from '@packstring/rules/schemas/providers';
 import { service, serviceChanges } from '@packstring/rules/schemas/services';
@@ -28,8 +29,8 @@ export function routes(app, ctx) {
 
     app.get(
         '/providers/:id',
-        { schema: { summary: 'A profile as hunters see it', params: idParams } },
-        ({ user, params }) => readPublicProfile(ctx, user, params.id),
+        { schema: { summary: 'A profile as hunters see it', params: idParams, querystring: profileQuery } },
+        ({ user, params, query }) => readPublicProfile(ctx, user, { ...query, ...params }),
     );
 
     app.get('/pro/profile', { schema: { summary: 'Your profile, and why it is hidden' } }, async ({ user }) =>
