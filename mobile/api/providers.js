@@ -26,7 +26,7 @@ export const useChangeProfile = () => useProfileMutation((changes) => api.patch(
 export const useChangeShowcase = () => useProfileMutation((changes) => api.patch('/pro/showcase', changes));
 
 export const useSetUpPayout = () =>
-    useMutation({ mutationFn: () => api.post('/pro/payout'), onSettled: () => invalidate('profile') });
+    useMutation({ mutationFn: () => api.post('/pro/payout', {}), onSettled: () => invalidate('profile') });
 
 export const useFindTimeZone = () =>
     useMutation({ mutationFn: ({ lat, lng }) => api.get('/pro/time-zone', { params: { lat, lng } }) });
