@@ -48,8 +48,13 @@ export const formatAgo = (instant, now = serverNow()) => moment(instant).from(no
 /** `$450 / day` */
 export const formatRate = (cents, priceUnit) => t(`rates.${priceUnit}`, { price: formatCents(cents, { short: true }) });
 
-/** `8 hours`, or `5 days` for whole days. */
-export const formatDuration = (hours) =>
-    hours % 24 === 0 ? t('units.days', { count: hours / 24 }) : t('units.hours', { count: hours });
+/** `8 hours`, `5 days` or `4 days 12 hours`. */
+export function formatDuration(totalHours) {
+    const days = Math.floor(totalHours / 24);
+    const hours = Number((totalHours % 24).toFixed(2));
+    return [days && t('units.days', { count: days }), hours && t('units.hours', { count: hours })]
+        .filter(Boolean)
+        .join(' ');
+}
 
 export const formatCategories = (categories) => categories.map((category) => t(`categories.${category}`)).join(' · ');

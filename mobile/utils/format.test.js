@@ -20,5 +20,5 @@ test.each([
 
 test('rates and durations carry their units', () => {
     expect([formatRate(6500_00, 'person'), formatRate(12_50, 'flat')]).toEqual(['$6,500 / person', '$12.50 flat']);
-    expect([1, 1.5, 24, 120].map(formatDuration)).toEqual(['1 hour', '1.5 hours', '1 day', '5 days']);
+    expect([1, 1.5, 24, 108].map(formatDuration)).toEqual(['1 hour', '1.5 hours', '1 day', '4 days 12 hours']);
 });
