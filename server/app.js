@@ -21,6 +21,7 @@ import * as schedules from './features/schedules/index.js';
 import * as search from './features/search/index.js';
 import { describeFailure, validatorCompiler } from './http/errors.js';
 import { createRequestLimiter, guardRoutes } from './http/guard.js';
+import { describeApi } from './http/openapi.js';
 import { attachSockets } from './http/sockets.js';
 import { serveWebApp } from './http/webApp.js';
 
@@ -88,10 +89,19 @@ export async function buildApp(ctx) {
             if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');
             done();
         });
-        api.get('/health', async () => {
-            const sample = await db.row("SELECT value FROM settings WHERE name = 'sample_accounts'");
-            return { status: 'ready', movesRealMoney: ctx.gateway.movesRealMoney, sampleAccounts: sample?.value ?? [] };
-        });
+        await describeApi(api);
+        api.get(
+            '/health',
+            { config: { isPublic: true }, schema: { summary: 'Whether the server is ready' } },
+            async () => {
+                const sample = await db.row("SELECT value FROM settings WHERE name = 'sample_accounts'");
+                return {
+                    status: 'ready',
+                    movesRealMoney: ctx.gateway.movesRealMoney,
+                    sampleAccounts: sample?.value ?? [],
+                };
+            },
+        );
         api.register(async (guarded) => {
             guardRoutes(guarded, ctx, spendRequest);
             for (const feature of FEATURES) guarded.register(async (scope) => feature.routes(scope, ctx));
