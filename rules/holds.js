@@ -9,8 +9,8 @@ export const HOLD_MINUTES = 10;
 const MAX_LIVE_HOLDS = 3;
 const MAX_UNPAID_HOLDS_AN_HOUR = 5;
 
-const earliest = (instants) => new Date(Math.min(...instants.map((instant) => new Date(instant))));
-const latest = (instants) => new Date(Math.max(...instants.map((instant) => new Date(instant))));
+export const earliest = (instants) => new Date(Math.min(...instants.map((instant) => new Date(instant))));
+export const latest = (instants) => new Date(Math.max(...instants.map((instant) => new Date(instant))));
 
 const isSameOrder = (hold, order) =>
     hold.quantity === order.quantity &&

@@ -7,6 +7,7 @@ import common from './en/common.json';
 import explore from './en/explore.json';
 import hunter from './en/hunter.json';
 import messages from './en/messages.json';
+import moves from './en/moves.json';
 import notices from './en/notices.json';
 import plans from './en/plans.json';
 import providers from './en/providers.json';
@@ -14,7 +15,9 @@ import season from './en/season.json';
 
 i18next.use(initReactI18next).init({
     lng: 'en',
-    resources: { en: { account, calendar, common, explore, hunter, messages, notices, plans, providers, season } },
+    resources: {
+        en: { account, calendar, common, explore, hunter, messages, moves, notices, plans, providers, season },
+    },
     defaultNS: 'common',
     fallbackNS: 'common',
     initAsync: false,

@@ -9,6 +9,7 @@ import { invalidate } from '../../api/queryClient';
 import { Button, EmptyState, OfflineNote, QueryState, Row, Screen } from '../../components';
 import { AddBlocksSheet, CalendarBoard, formatZone, GoldNotice, RangeSheet } from '../../components/availability';
 import { WithProfile } from '../../components/business/WithProfile';
+import { FeedCard } from '../../components/schedule/FeedCard';
 import { useServerNow } from '../../hooks/useServerNow';
 import { useCalendarWatch } from '../../hooks/useSocket';
 import { styles } from './styles/ProCalendar.styles';
@@ -63,6 +64,7 @@ function Calendar({ profile, services, params = {} }) {
                 onServiceChange={setServiceId}
                 scrollTo={(y) => scroller.current?.scrollTo({ y })}
             />
+            <FeedCard />
             {sheet === 'add' && <AddBlocksSheet {...sheetProps} date={firstUsefulDate} onAdded={showAdded} />}
             {sheet === 'range' && (
                 <RangeSheet {...sheetProps} range={{ from: firstUsefulDate, to: addDays(firstUsefulDate, 6) }} />

@@ -8,6 +8,7 @@ import { Button } from '..';
 import { MessageButton, ReviewCard } from '../messages';
 import { PaymentSheet } from '../payment';
 import { Countdown } from '../payment/Countdown';
+import { BookingSchedule } from '../schedule/BookingSchedule';
 import { BookingFacts, BookingHeader, BookingReceipt, History, Policy } from '.';
 import { HunterActions } from './HunterActions';
 import { Standing } from './Standing';
@@ -43,6 +44,7 @@ export function HunterBooking({ booking }) {
                 booking={booking}
                 onOpenProfile={() => navigation.navigate('ProviderProfile', { providerId })}
             />
+            <BookingSchedule booking={booking} />
             <ReviewCard booking={booking} />
             <BookingFacts booking={booking}>
                 <MessageButton {...(paidAt ? { bookingId: id } : { providerId })} />

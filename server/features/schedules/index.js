@@ -1,1 +1,1 @@
-export function routes() {}
+export { routes } from './routes.js';
