@@ -67,3 +67,10 @@ export function mayDo(action, booking, side, now) {
 
 export const refundIfCanceled = (booking, side, now) =>
     stepFor('cancel', booking, side, now)?.refunds ? booking.subtotalCents : 0;
+
+/** What a provider's cancelling of a day does to its bookings. Completed ones stay as they are. */
+export function planDayCancellation(bookings, now) {
+    const ending = bookings.filter((booking) => mayDo('cancel', booking, 'provider', now));
+    const refundCents = ending.reduce((total, booking) => total + refundIfCanceled(booking, 'provider', now), 0);
+    return { ending, refundCents };
+}

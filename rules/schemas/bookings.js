@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { LIMITS } from '../limits.js';
-import { expectedCents, id, text, wholeNumber } from './fields.js';
+import { expectedCents, id, localDate, text, wholeNumber } from './fields.js';
 
 export const slotIds = z
     .array(id, 'Choose a slot.')
@@ -24,4 +24,10 @@ export const cancellation = z.object({
     reason: note,
     closeSlots: z.boolean().optional(),
     holdOnly: z.boolean().optional().describe('Give up a hold, but never cancel a booking that was paid meanwhile.'),
+});
+
+export const dayCancellation = z.object({
+    date: localDate,
+    expectedRefundCents: expectedCents.optional(),
+    reason: note,
 });

@@ -7,6 +7,12 @@ import { closeSlots, lockCalendar } from '../calendar/index.js';
 import { oweRefund, sendRefund } from '../payments/index.js';
 import { announceBooking, findBooking, lockBooking, notifyOfBooking, readBooking } from './queries.js';
 
+export function assertRefundAsShown(shownCents, refundCents) {
+    if ((shownCents ?? refundCents) === refundCents) return;
+    const message = `The refund is now ${formatCents(refundCents)}. Nothing was cancelled.`;
+    throw conflict('refund_changed', message, { refundCents });
+}
+
 async function refund(ctx, tx, booking, now) {
     await tx.rows(
         `INSERT INTO ledger (booking_id, kind, provider_id, month, amount_cents, fee_cents, created_at)
@@ -48,10 +54,7 @@ export async function takeStep(ctx, tx, bookingId, { action, side, reason, expec
     if (!step) return null;
 
     const refundCents = step.refunds ? booking.subtotalCents : 0;
-    if ((expectedRefundCents ?? refundCents) !== refundCents) {
-        const message = `The refund is now ${formatCents(refundCents)}. Nothing was cancelled.`;
-        throw conflict('refund_changed', message, { refundCents });
-    }
+    assertRefundAsShown(expectedRefundCents, refundCents);
     tx.afterCommit(() => announceBooking(ctx, booking));
     await writeStep(ctx, tx, booking, step, { side, reason, now });
     return step;

@@ -1,10 +1,11 @@
 import { addDays } from '@packstring/rules/localTime';
-import { cancellation, order } from '@packstring/rules/schemas/bookings';
+import { cancellation, dayCancellation, order } from '@packstring/rules/schemas/bookings';
 import { idParams, localDate } from '@packstring/rules/schemas/fields';
 import { z } from 'zod';
 
 import { cursorOf } from '../../http/paging.js';
 import { ownProvider } from '../providers/index.js';
+import { cancelDay } from './cancelDay.js';
 import { changeBooking } from './change.js';
 import { holdSlots } from './hold.js';
 import { bookingsOnDates, listBookings } from './lists.js';
@@ -72,6 +73,12 @@ export function routes(app, ctx) {
             const coming = await bookingsOnDates(ctx, ctx.db, provider, query);
             return { items: coming.map((booking) => present({ booking, side: 'provider' })), nextCursor: null };
         },
+    );
+
+    app.post(
+        '/pro/cancel-day',
+        { schema: { summary: 'Refund a date’s bookings and close its slots', body: dayCancellation } },
+        ({ user, body }) => cancelDay(ctx, user, body),
     );
 
     app.post('/pro/bookings/:id/open', ofOneBooking('Take a booking off the incoming list'), async ({ user, params }) =>

@@ -1,0 +1,53 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { holdingScene, paidScene } from '../../testing/bookingScene.js';
+import { assertRefused, book, hold, startTestServer } from '../../testing/index.js';
+
+const server = await startTestServer();
+const date = '2027-11-08';
+
+test('cancelling a day twice at once refunds once, ends holds and spares the next day', async () => {
+    const scene = await paidScene(server);
+    const { pro } = scene;
+    const other = await server.hunter();
+    const evening = await pro.addSlot({ startLocal: `${date}T20:00`, endLocal: `${date}T23:00` });
+    const held = await hold(other, evening);
+    const nextDay = await book(other, await pro.addSlot({ date: '2027-11-09' }));
+
+    const cancel = () => pro.post('/pro/cancel-day', { date, reason: 'Fog', expectedRefundCents: 400_00 });
+    const answers = await Promise.all([cancel(), cancel()]);
+    assert.deepEqual(answers.map(({ canceledBookings }) => canceledBookings).sort(), [0, 2]);
+    assert.deepEqual(await scene.moved(), ['charge 40000', 'refund 40000']);
+    const { status, cancelReason } = await scene.hunter.get(scene.path);
+    assert.deepEqual([status, cancelReason], ['refunded', 'Fog']);
+    assert.equal((await other.get(`/bookings/${held.id}`)).failure, 'withdrawn');
+    assert.equal((await other.get(`/bookings/${nextDay.id}`)).status, 'confirmed');
+    const slots = (await pro.get('/pro/slots')).items.map(({ closed, booked }) => [closed, booked]);
+    assert.deepEqual(slots, [
+        [true, 0],
+        [true, 0],
+        [false, 1],
+    ]);
+    const told = await server.db.rows("SELECT FROM notices WHERE user_id = $1 AND kind = 'booking_refunded'", [
+        scene.hunter.user.id,
+    ]);
+    assert.equal(told.length, 1);
+});
+
+test('a payment after the total was shown cancels nothing and gives the new total', async () => {
+    const scene = await holdingScene(server);
+    await scene.pay();
+    const stale = scene.pro.try.post('/pro/cancel-day', { date, expectedRefundCents: 0 });
+    assert.equal((await assertRefused(stale, 409, 'refund_changed')).refundCents, 400_00);
+    assert.equal((await scene.read()).status, 'confirmed');
+    assert.equal((await scene.pro.get('/pro/slots')).items[0].closed, false);
+});
+
+test('a payment that races the cancellation leaves the hunter with their money', async () => {
+    const scene = await holdingScene(server);
+    await Promise.all([scene.hunter.try.post(`${scene.path}/pay`), scene.pro.post('/pro/cancel-day', { date })]);
+    const moved = await scene.moved();
+    assert.deepEqual(moved, moved.length > 0 ? ['charge 40000', 'refund 40000'] : []);
+    assert.equal(await scene.booked(), 0);
+});
