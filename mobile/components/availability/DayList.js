@@ -7,6 +7,7 @@ import { Button } from '../Button';
 import { Card } from '../Card';
 import { NoticeBox } from '../NoticeBox';
 import { Section } from '../Section';
+import { CancelDay } from '../selling/CancelDay';
 import { Text } from '../Text';
 import { BlockCard } from './BlockCard';
 import { BlockSheet } from './BlockSheet';
@@ -61,6 +62,7 @@ export function DayList({ slots, ...day }) {
                     onManage={() => setManagedId(slot.id)}
                 />
             ))}
+            {coming.data && <CancelDay key={date} date={date} blocks={blocks} bookings={coming.data} />}
             {managed && <BlockSheet slot={managed} profile={profile} onClose={() => setManagedId(null)} />}
         </Section>
     );
