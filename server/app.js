@@ -1,8 +1,8 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import { LIMITS } from '@packstring/rules/limits';
 import { notFound } from '@packstring/rules/refusal';
 import Fastify from 'fastify';
+import helmet from 'helmet';
 
 import * as accounts from './features/accounts/index.js';
 import * as bookings from './features/bookings/index.js';
@@ -79,7 +79,9 @@ export async function buildApp(ctx) {
         exposedHeaders: ['x-server-time', 'retry-after'],
         maxAge: 86_400,
     });
-    await app.register(helmet, { contentSecurityPolicy: { directives: CONTENT_SECURITY_POLICY } });
+    // Fastify's helmet plugin would parse the policy again for every request.
+    const setSecurityHeaders = helmet({ contentSecurityPolicy: { directives: CONTENT_SECURITY_POLICY } });
+    app.addHook('onRequest', (request, reply, done) => setSecurityHeaders(request.raw, reply.raw, done));
     app.register(serveWebApp);
 
     const spendRequest = createRequestLimiter(ctx);

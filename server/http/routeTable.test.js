@@ -55,3 +55,9 @@ test('no field of any route turns a wrong value into a server error', async () =
         }
     }
 });
+
+test('answers carry the security headers', async () => {
+    const { headers } = await server.anyone.try.get('/health');
+    assert.match(headers.get('content-security-policy'), /script-src 'self';/);
+    assert.equal(headers.get('x-content-type-options'), 'nosniff');
+});
