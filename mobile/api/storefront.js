@@ -1,4 +1,4 @@
-import { useQueries, useQuery } from '@tanstack/react-query';
+import { useMutation, useQueries, useQuery } from '@tanstack/react-query';
 
 import { monthRange } from '../utils/calendarDates';
 import { api } from './client';
@@ -16,6 +16,9 @@ export function listingOf({ data, error }, user) {
     const listing = error?.status === 404 ? undefined : data;
     return { listing, isOwn: Boolean(listing) && listing.userId === user?.id };
 }
+
+export const useCountWebsiteTap = () =>
+    useMutation({ mutationFn: (providerId) => api.post(`/providers/${providerId}/website-taps`, {}) });
 
 const monthOfSlots = ({ providerId, id: serviceId }, month) => ({
     queryKey: ['calendar', 'offered', serviceId, month],

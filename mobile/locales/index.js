@@ -5,6 +5,7 @@ import account from './en/account.json';
 import calendar from './en/calendar.json';
 import common from './en/common.json';
 import explore from './en/explore.json';
+import gold from './en/gold.json';
 import hunter from './en/hunter.json';
 import messages from './en/messages.json';
 import moves from './en/moves.json';
@@ -16,7 +17,7 @@ import season from './en/season.json';
 i18next.use(initReactI18next).init({
     lng: 'en',
     resources: {
-        en: { account, calendar, common, explore, hunter, messages, moves, notices, plans, providers, season },
+        en: { account, calendar, common, explore, gold, hunter, messages, moves, notices, plans, providers, season },
     },
     defaultNS: 'common',
     fallbackNS: 'common',

@@ -4,6 +4,7 @@ import { invalidate } from '../../api/queryClient';
 import { listingOf, useProvider } from '../../api/storefront';
 import { Screen, Stack } from '../../components';
 import { FinishPaying } from '../../components/booking';
+import { GoldListing, WebsiteBar } from '../../components/gold';
 import { MessageButton, ReportButton, ReviewList } from '../../components/messages';
 import {
     About,
@@ -36,15 +37,17 @@ export default function ProviderProfile({ navigation, route }) {
     }
 
     const book = () => navigation.navigate('Booking', { providerId });
+    const bookBar = draft && (
+        <BookBar provider={listing} draft={draft} isOwn={isOwn} onSeeDates={seeDates} onBook={book} />
+    );
+    const message = !isOwn && <MessageButton providerId={providerId} />;
     return (
         <Screen
             compact
             title={listing?.businessName ?? t('profile.title')}
             scrollRef={scrollRef}
             onRefresh={() => invalidate('profile', 'calendar')}
-            footer={
-                draft && <BookBar provider={listing} draft={draft} isOwn={isOwn} onSeeDates={seeDates} onBook={book} />
-            }
+            footer={listing?.showcase && listing.websiteUrl ? <WebsiteBar provider={listing} /> : bookBar}
         >
             <ProviderState query={query}>
                 {(provider) => (
@@ -52,13 +55,17 @@ export default function ProviderProfile({ navigation, route }) {
                         <Stack onLayout={onLayout}>
                             {isOwn && <PreviewNote listed={provider.listed} />}
                             <FinishPaying providerId={providerId} />
-                            <Gallery provider={provider} />
-                            <IdentityCard provider={provider}>
-                                {!isOwn && <MessageButton providerId={providerId} />}
-                            </IdentityCard>
-                            <About bio={provider.bio} />
-                            <ServiceArea provider={provider} />
-                            <ServiceList services={provider.services} onSeeDates={draft && seeDates} />
+                            {provider.showcase ? (
+                                <GoldListing provider={provider}>{message}</GoldListing>
+                            ) : (
+                                <>
+                                    <Gallery provider={provider} />
+                                    <IdentityCard provider={provider}>{message}</IdentityCard>
+                                    <About bio={provider.bio} />
+                                    <ServiceArea provider={provider} />
+                                    <ServiceList services={provider.services} onSeeDates={draft && seeDates} />
+                                </>
+                            )}
                         </Stack>
                         {draft && <Availability provider={provider} draft={draft} />}
                         <ReviewList
