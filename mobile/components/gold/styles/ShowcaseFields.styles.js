@@ -4,9 +4,10 @@ import { layout, radius } from '../../../constants/theme';
 
 export const styles = StyleSheet.create({
     swatch: {
-        width: layout.target,
+        flexBasis: '20%',
+        flexGrow: 1,
         height: layout.target,
-        borderRadius: radius.round,
+        borderRadius: radius.field,
         alignItems: 'center',
         justifyContent: 'center',
     },
