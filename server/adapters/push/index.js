@@ -1,4 +1,13 @@
-/** Null while no push credentials are set. */
-export async function createPush() {
-    return null;
+/** Null while no push credentials are set. `send` gives `{ tokenIsDead }`, and throws what is worth another try. */
+export async function createPush(config) {
+    const channels = {};
+    if (config.APNS_KEY_FILE) channels.ios = await (await import('./apns.js')).createApns(config);
+    if (config.FCM_CREDENTIALS_FILE) channels.android = await (await import('./fcm.js')).createFcm(config);
+    const platforms = Object.keys(channels);
+    if (platforms.length === 0) return null;
+    return {
+        platforms,
+        send: (platform, token, notice) => channels[platform].send(token, notice),
+        close: () => channels.ios?.close(),
+    };
 }

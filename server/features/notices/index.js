@@ -1,5 +1,3 @@
+export { deliverNotices } from './deliver.js';
 export { notify } from './notify.js';
-
-export function routes() {}
-
-export async function deliverNotices() {}
+export { routes } from './routes.js';

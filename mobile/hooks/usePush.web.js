@@ -1,0 +1,2 @@
+/** A browser gets no push. Its notices arrive over the socket. */
+export function usePush() {}

@@ -1,0 +1,10 @@
+import { z } from 'zod';
+
+import { id, text } from './fields.js';
+
+export const noticesRead = z.object({ id, andEarlier: z.boolean('Give true or false.').default(false) });
+
+export const newDevice = z.object({
+    platform: z.enum(['ios', 'android'], 'The platform is ios or android.'),
+    token: text(1024).pipe(z.string().regex(/^[\w:-]+$/, 'This is not a device token.')),
+});
