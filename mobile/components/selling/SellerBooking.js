@@ -6,6 +6,7 @@ import { useBookingStatus } from '../../hooks/useBookingStatus';
 import { NoticeBox } from '..';
 import { BookingFacts, BookingHeader, BookingReceipt, History } from '../booking';
 import { MessageButton, ReviewCard } from '../messages';
+import { BookingSchedule } from '../schedule/BookingSchedule';
 import { SellerActions } from './SellerActions';
 import { Takings } from './Takings';
 
@@ -24,6 +25,7 @@ export function SellerBooking({ booking }) {
                 <NoticeBox tone={NOTICE_TONES[standing]} message={t(`detail.${standing}`, { amount, timeLeft })} />
             )}
             <BookingHeader booking={booking} />
+            <BookingSchedule booking={booking} />
             <ReviewCard booking={booking} readOnly />
             <BookingFacts booking={booking}>{booking.paidAt && <MessageButton bookingId={booking.id} />}</BookingFacts>
             <BookingReceipt booking={booking}>
