@@ -20,7 +20,7 @@ test("the Business tab shows the next bookings in the provider's zone, and its s
     const hunter = await product.arrange.hunter({ displayName: 'Sample Hunter' });
     await book(hunter, await pro.addSlot({ date: '2027-10-09' }));
     const page = await product.open(t, { as: pro, path: '/app/business', timeZone: 'Asia/Tokyo' });
-    for (const text of ['Sample Hunter', 'Sat, Oct 9, 6:00 AM']) await seeText(page, text);
+    for (const text of ['Sample Hunter', 'Sat, Oct 9, 6:00 AM', '$375.00', '$25.00']) await seeText(page, text);
     await expectAccessible(page);
     await screenshot(page, 'business');
 

@@ -12,12 +12,27 @@ import moves from './en/moves.json';
 import notices from './en/notices.json';
 import plans from './en/plans.json';
 import providers from './en/providers.json';
+import sales from './en/sales.json';
 import season from './en/season.json';
 
 i18next.use(initReactI18next).init({
     lng: 'en',
     resources: {
-        en: { account, calendar, common, explore, gold, hunter, messages, moves, notices, plans, providers, season },
+        en: {
+            account,
+            calendar,
+            common,
+            explore,
+            gold,
+            hunter,
+            messages,
+            moves,
+            notices,
+            plans,
+            providers,
+            sales,
+            season,
+        },
     },
     defaultNS: 'common',
     fallbackNS: 'common',

@@ -8,7 +8,10 @@ import { ownProvider } from '../providers/index.js';
 async function seller({ db, clock }, user) {
     const provider = await ownProvider(db, user);
     if (provider.plan === 'gold')
-        throw forbidden('gold_plan', 'On Gold, hunters book on your own website, so Packstring keeps no sales.');
+        throw forbidden(
+            'plan_has_no_sales',
+            'On Gold, hunters book on your own website, so Packstring keeps no sales.',
+        );
     return { providerId: provider.id, thisYear: inZone(clock.now(), provider.timeZone).year() };
 }
 

@@ -1,0 +1,1 @@
+export { SalesLedger } from './SalesLedger';
