@@ -4,6 +4,7 @@ import { initReactI18next } from 'react-i18next';
 import account from './en/account.json';
 import calendar from './en/calendar.json';
 import common from './en/common.json';
+import deletion from './en/deletion.json';
 import explore from './en/explore.json';
 import gold from './en/gold.json';
 import hunter from './en/hunter.json';
@@ -22,6 +23,7 @@ i18next.use(initReactI18next).init({
             account,
             calendar,
             common,
+            deletion,
             explore,
             gold,
             hunter,

@@ -1,3 +1,2 @@
-export function routes() {}
-
-export async function finishDeletions() {}
+export { finishDeletions } from './finish.js';
+export { routes } from './routes.js';
