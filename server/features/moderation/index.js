@@ -1,4 +1,3 @@
+export { carryOutAdminRequests } from './adminRequests.js';
 export { fileReport } from './report.js';
 export { routes } from './routes.js';
-
-export async function carryOutAdminRequests() {}
