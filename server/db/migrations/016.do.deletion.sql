@@ -15,6 +15,7 @@ BEGIN
     UPDATE services SET included = '', not_included = '', meeting_instructions = '', resource = NULL,
         active = false, archived_at = coalesce(archived_at, now)
     WHERE provider_id = business;
+    DELETE FROM calendar_feeds WHERE provider_id = business;
     DELETE FROM reviews WHERE hunter_id = person;
     UPDATE bookings SET notes = NULL, cancel_reason = NULL WHERE hunter_id = person;
     UPDATE bookings SET cancel_reason = NULL WHERE provider_id = business AND cancel_reason IS NOT NULL;
