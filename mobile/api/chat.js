@@ -102,7 +102,9 @@ export function sendDraft(conversationId) {
 }
 
 /** Sends again, in their order, the messages that a lost connection or a closed app cut off. */
-export function resendInterrupted() {
+export async function resendInterrupted() {
+    // The socket can connect before the outbox has been read from storage.
+    if (!useOutbox.persist.hasHydrated()) await useOutbox.persist.rehydrate();
     for (const message of useOutbox.getState().unsent) {
         if (!message.failure || INTERRUPTIONS.includes(message.failure.code)) transmit(message);
     }
