@@ -15,6 +15,8 @@ export function createClient(url, token) {
         const response = await fetch(url + path, {
             method: method.toUpperCase(),
             headers: {
+                // Jest can compile for longer than the server keeps an idle connection, and would then reuse a dead one.
+                ...(process.env.JEST_WORKER_ID && { connection: 'close' }),
                 ...(token && { authorization: `Bearer ${token}` }),
                 ...(isJson && { 'content-type': 'application/json' }),
             },
